@@ -1,0 +1,66 @@
+import { sumMovement, type Movement, type Segment, type TimeRange } from './segments';
+import type { DistanceSource } from './sensorState';
+
+/** Bounds the ranges that are left waiting for a source that never reports again. */
+const MAX_PENDING_RANGE_COUNT = 8;
+
+/**
+ * Unpaused time whose movement `source` has yet to supply. Ranges never overlap, so a metre counts
+ * once however late it is reported and however often the source changes. The range in progress is
+ * open: its `endT` is Infinity.
+ */
+export interface PendingRange extends TimeRange {
+  source: DistanceSource;
+}
+
+export function openRange(
+  ranges: readonly PendingRange[],
+  source: DistanceSource,
+  startT: number,
+): PendingRange[] {
+  return [...ranges, { source, startT, endT: Infinity }].slice(-MAX_PENDING_RANGE_COUNT);
+}
+
+export function closeRange(ranges: readonly PendingRange[], endT: number): PendingRange[] {
+  return ranges
+    .map((range) => (range.endT === Infinity ? { ...range, endT } : range))
+    .filter((range) => range.startT < range.endT);
+}
+
+/** Gives `source` the open range from `earliestT` on. The previous source keeps the time before. */
+export function reassignOpenRange(
+  ranges: readonly PendingRange[],
+  source: DistanceSource,
+  earliestT: number,
+): readonly PendingRange[] {
+  const range = ranges.find(({ endT }) => endT === Infinity);
+  if (!range) return ranges;
+  const switchT = Math.max(range.startT, earliestT);
+  return openRange(closeRange(ranges, switchT), source, switchT);
+}
+
+/**
+ * Returns the movement that `segments` supply to the ranges of `source`, and the ranges that remain.
+ * Time without movement stays pending, so that GPS can still supply it if the watch has stalled.
+ */
+export function consumeRanges(
+  ranges: readonly PendingRange[],
+  source: DistanceSource,
+  segments: readonly Segment[],
+): Movement & { pendingRanges: PendingRange[] } {
+  const measuredUntilT = segments.at(-1)?.endT ?? -Infinity;
+  const result = { distanceM: 0, movingTimeS: 0, pendingRanges: [] as PendingRange[] };
+  for (const range of ranges) {
+    if (range.source !== source) {
+      result.pendingRanges.push(range);
+      continue;
+    }
+    const { distanceM, movingTimeS } = sumMovement(segments, range);
+    result.distanceM += distanceM;
+    result.movingTimeS += movingTimeS;
+    if (measuredUntilT >= range.endT) continue;
+    const hasMoved = distanceM > 0 || movingTimeS > 0;
+    result.pendingRanges.push(hasMoved ? { ...range, startT: measuredUntilT } : range);
+  }
+  return result;
+}
