@@ -1,3 +1,6 @@
+import { OfflineAudioContext } from 'node-web-audio-api';
+
+import { createClickEngine } from '../../adapters/audio/clickEngine';
 import { CLICK_SOUNDS } from '../../domain/audio';
 import { renderClicks } from './renderClicks';
 
@@ -210,4 +213,15 @@ describe('getBeatPhase', () => {
 
     expect(phases).toEqual([null, 0.8, null]);
   });
+});
+
+test('resets loopEnd after setting the buffer, which react-native-audio-api needs for an exact loop', () => {
+  const context = new OfflineAudioContext(1, 128, 48_000);
+  const source = context.createBufferSource();
+  Object.defineProperty(source, 'buffer', { set: ({ duration }) => (source.loopEnd = duration) });
+  jest.spyOn(context, 'createBufferSource').mockReturnValue(source);
+
+  createClickEngine(context).start(176);
+
+  expect(source.loopEnd).toBe(0);
 });

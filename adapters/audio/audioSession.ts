@@ -1,0 +1,64 @@
+import { Platform } from 'react-native';
+import type { AudioContext } from 'react-native-audio-api';
+
+import type { AudioSession, AudioSessionEvent } from '../../domain/audio';
+import type { Clock } from '../../domain/clock';
+import { createEmitter, type Unsubscribe } from '../../domain/emitter';
+import { createAndroidSession } from './androidSession';
+import { ignoreRejection } from './ignoreRejection';
+import { createIosSession } from './iosSession';
+import { createLockScreenControls } from './lockScreenControls';
+
+type Operation = () => Promise<void> | void;
+
+export function createAudioSession(context: AudioContext, clock: Clock): AudioSession {
+  const platformSession = Platform.OS === 'ios' ? createIosSession() : createAndroidSession(clock);
+  const lockScreen = createLockScreenControls();
+  const events = createEmitter<AudioSessionEvent>();
+  let isOpen = false;
+  let unsubscribes: Unsubscribe[] = [];
+  let lastOperation = Promise.resolve();
+
+  /** Runs operations in call order, even after a failure. Natively they use separate threads. */
+  function enqueueOperation(operation: Operation): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  function enqueueIfOpen(operation: Operation): void {
+    if (isOpen) ignoreRejection(enqueueOperation(operation));
+  }
+
+  return {
+    activate(mode) {
+      // Events are observed even if activation fails, so that the end of a call is reported.
+      if (!isOpen) {
+        isOpen = true;
+        unsubscribes = [platformSession.onEvent(events.emit), lockScreen.onEvent(events.emit)];
+      }
+      return enqueueOperation(async () => {
+        await platformSession.activate(mode);
+        await context.resume();
+        if (!platformSession.canShowLockScreenInfo()) await lockScreen.hide();
+      });
+    },
+    release() {
+      enqueueIfOpen(() => lockScreen.hide());
+      // iOS reports an error when a session that is still rendering is deactivated.
+      enqueueIfOpen(() => context.suspend());
+      enqueueIfOpen(() => platformSession.deactivate());
+      unsubscribes.forEach((unsubscribe) => unsubscribe());
+      unsubscribes = [];
+      isOpen = false;
+    },
+    setOthersDucked(isDucked) {
+      enqueueIfOpen(() => platformSession.setOthersDucked(isDucked));
+    },
+    showLockScreenInfo(info) {
+      enqueueIfOpen(async () => {
+        if (platformSession.canShowLockScreenInfo()) await lockScreen.show(info);
+      });
+    },
+    onEvent: events.subscribe,
+  };
+}
