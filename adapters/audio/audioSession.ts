@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import type { AudioContext } from 'react-native-audio-api';
 
-import type { AudioSession, AudioSessionEvent } from '../../domain/audio';
+import type { AudioSession, AudioSessionEvent, LockScreenInfo } from '../../domain/audio';
 import type { Clock } from '../../domain/clock';
 import { createEmitter, type Unsubscribe } from '../../domain/emitter';
 import { createAndroidSession } from './androidSession';
@@ -17,6 +17,7 @@ export function createAudioSession(context: AudioContext, clock: Clock): AudioSe
   const events = createEmitter<AudioSessionEvent>();
   let isOpen = false;
   let unsubscribes: Unsubscribe[] = [];
+  let lockScreenInfo: LockScreenInfo | null = null;
   let lastOperation = Promise.resolve();
 
   /** Runs operations in call order, even after a failure. Natively they use separate threads. */
@@ -29,6 +30,15 @@ export function createAudioSession(context: AudioContext, clock: Clock): AudioSe
     if (isOpen) ignoreRejection(enqueueOperation(operation));
   }
 
+  function updateLockScreen(): void {
+    const info = lockScreenInfo;
+    enqueueIfOpen(() =>
+      info !== null && platformSession.canShowLockScreenInfo()
+        ? lockScreen.show(info)
+        : lockScreen.hide(),
+    );
+  }
+
   return {
     activate(mode) {
       // Events are observed even if activation fails, so that the end of a call is reported.
@@ -36,14 +46,16 @@ export function createAudioSession(context: AudioContext, clock: Clock): AudioSe
         isOpen = true;
         unsubscribes = [platformSession.onEvent(events.emit), lockScreen.onEvent(events.emit)];
       }
-      return enqueueOperation(async () => {
+      const activation = enqueueOperation(async () => {
         await platformSession.activate(mode);
         await context.resume();
-        if (!platformSession.canShowLockScreenInfo()) await lockScreen.hide();
       });
+      updateLockScreen();
+      return activation;
     },
     release() {
-      enqueueIfOpen(() => lockScreen.hide());
+      lockScreenInfo = null;
+      updateLockScreen();
       // iOS reports an error when a session that is still rendering is deactivated.
       enqueueIfOpen(() => context.suspend());
       enqueueIfOpen(() => platformSession.deactivate());
@@ -55,9 +67,8 @@ export function createAudioSession(context: AudioContext, clock: Clock): AudioSe
       enqueueIfOpen(() => platformSession.setOthersDucked(isDucked));
     },
     showLockScreenInfo(info) {
-      enqueueIfOpen(async () => {
-        if (platformSession.canShowLockScreenInfo()) await lockScreen.show(info);
-      });
+      lockScreenInfo = info;
+      updateLockScreen();
     },
     onEvent: events.subscribe,
   };

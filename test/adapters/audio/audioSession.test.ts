@@ -90,6 +90,22 @@ describe('lock screen', () => {
     ]);
   });
 
+  test('shows info that was given before activation', async () => {
+    const { session, recordCalls } = createSessionFixture();
+    session.showLockScreenInfo(TRACK_INFO);
+
+    expect(getNames(await recordCalls(() => session.activate('files')))).toContain('show');
+  });
+
+  test('does not show the info of a released session again', async () => {
+    const { session, recordCalls } = createSessionFixture();
+    session.showLockScreenInfo(TRACK_INFO);
+    await session.activate('files');
+    session.release();
+
+    expect(getNames(await recordCalls(() => session.activate('files')))).not.toContain('show');
+  });
+
   test('stays visible while paused', async () => {
     const { session, recordCalls } = createSessionFixture();
     await session.activate('files');
