@@ -1,0 +1,12 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+import { ignoreRejection } from '../audio/ignoreRejection';
+
+/** Keeps the splash screen visible until `hideSplashScreen`. Call it before the first render. */
+export function retainSplashScreen(): void {
+  ignoreRejection(preventAutoHideAsync());
+}
+
+export function hideSplashScreen(): void {
+  hide();
+}
