@@ -1,5 +1,9 @@
 import type { SensorSample } from './sensors';
 
+/** The Bluetooth Running Speed and Cadence (RSC) service and its measurement characteristic. */
+export const RSC_SERVICE_UUID = '00001814-0000-1000-8000-00805f9b34fb';
+export const RSC_MEASUREMENT_UUID = '00002a53-0000-1000-8000-00805f9b34fb';
+
 // The packet is little-endian: flags (u8), speed (u16), cadence (u8), then stride length (u16) and
 // total distance (u32), each present only if its flag is set.
 const SPEED_OFFSET = 1;
@@ -23,8 +27,8 @@ const MAX_WALKING_STEP_M = 1;
 const STEPS_PER_STRIDE = 2;
 
 /**
- * Parses a Bluetooth Running Speed and Cadence measurement (characteristic 0x2A53) received at
- * monotonic time `t`. Returns null if `bytes` is truncated or its speed exceeds MAX_SPEED_MPS.
+ * Parses a measurement received at monotonic time `t`. Returns null if `bytes` is truncated or its
+ * speed exceeds MAX_SPEED_MPS.
  */
 export function parseRscMeasurement(bytes: Uint8Array, t: number): SensorSample | null {
   if (bytes.length < MANDATORY_BYTE_COUNT) return null;
