@@ -5,7 +5,7 @@ export const MIN_RUNNING_SPEED_MPS = 1.5;
 /** A reported or implied speed above this is a sensor error. */
 export const MAX_SPEED_MPS = 10;
 /** Current pace averages the speed over this window. */
-export const SPEED_WINDOW_MS = 10_000;
+const SPEED_WINDOW_MS = 10_000;
 
 /** Longer than any delay in detecting a failed watch, so that GPS can fill in that delay. */
 const SEGMENT_RETENTION_MS = 30_000;
@@ -29,10 +29,10 @@ function calculateOverlapMs(first: TimeRange, second: TimeRange): number {
   return Math.max(0, Math.min(first.endT, second.endT) - Math.max(first.startT, second.startT));
 }
 
-/** Appends `segment` and drops the segments that are older than SEGMENT_RETENTION_MS. */
+/** Appends `segment`, dropping the segments that it overlaps and those past their retention. */
 export function appendSegment(segments: readonly Segment[], segment: Segment): Segment[] {
   const oldestT = segment.endT - SEGMENT_RETENTION_MS;
-  return [...segments.filter(({ endT }) => endT > oldestT), segment];
+  return [...segments.filter(({ endT }) => endT > oldestT && endT <= segment.startT), segment];
 }
 
 /** Sums the movement within `range`. A segment that is partly within it counts in proportion. */
