@@ -9,6 +9,7 @@ import {
   getCurrentCadence,
   getCurrentSpeed,
   getDistanceSource,
+  getEarliestSwitchT,
   resetStaleTrackers,
   selectSource,
   type DistanceSource,
@@ -116,13 +117,11 @@ function applyEvent(workout: Workout, event: WorkoutEvent): Workout {
   }
 }
 
-/** On a switch, the new source supplies the time since the previous one last reported movement. */
 function updateSource(workout: Workout): Workout {
   const next = { ...workout, ...selectSource(workout) };
   const source = getDistanceSource(next);
   if (source === getDistanceSource(workout)) return next;
-  const earliestT = next[source].segments.at(0)?.startT ?? next.t;
-  const pendingRanges = reassignOpenRange(next.pendingRanges, source, earliestT);
+  const pendingRanges = reassignOpenRange(next.pendingRanges, source, getEarliestSwitchT(next));
   return recordMovement({ ...next, pendingRanges }, source);
 }
 

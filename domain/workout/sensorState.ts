@@ -70,6 +70,17 @@ export function getDistanceSource({ source }: SensorState): DistanceSource {
   return source === 'watch' ? 'watch' : 'gps';
 }
 
+/**
+ * Returns the earliest time from which the newly selected source may supply distance. A returning
+ * watch knows only its mean speed while it was away, so it replaces no time that GPS has measured.
+ */
+export function getEarliestSwitchT(sensors: SensorState): number {
+  const source = getDistanceSource(sensors);
+  const earliestT = sensors[source].segments.at(0)?.startT ?? sensors.t;
+  if (source === 'gps') return earliestT;
+  return Math.max(earliestT, sensors.gps.segments.at(-1)?.endT ?? -Infinity);
+}
+
 /** Returns the mean speed over the last 10 s, or null without a signal. */
 export function getCurrentSpeed({ source, watch, gps, t }: SensorState): number | null {
   if (source === 'watch') return watch.windowSpeedMps;
