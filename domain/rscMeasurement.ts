@@ -1,4 +1,5 @@
 import type { SensorSample } from './sensors';
+import { MAX_SPEED_MPS } from './workout/segments';
 
 /** The Bluetooth Running Speed and Cadence (RSC) service and its measurement characteristic. */
 export const RSC_SERVICE_UUID = '00001814-0000-1000-8000-00805f9b34fb';
@@ -16,8 +17,6 @@ const DISTANCE_FLAG = 0b10;
 const SPEED_UNITS_PER_MPS = 256;
 const DISTANCE_UNITS_PER_M = 10;
 
-/** A higher speed is a sensor fault. */
-const MAX_SPEED_MPS = 10;
 /** A slow walk. A lower cadence counts strides. */
 const MIN_STEPS_PER_MINUTE = 70;
 /** A sprint. This cadence or a higher one counts steps. */
