@@ -12,6 +12,7 @@ export function createPedometerSource(clock: Clock): PaceSource<StepReading> {
   return Platform.OS === 'android' ? createStepCounterSource(clock) : createPollingSource(clock);
 }
 
+/** The sensor emits only when the count changes. */
 function createStepCounterSource(clock: Clock): PaceSource<StepReading> {
   const stepCounter = loadStepCounterModule();
   return {
@@ -31,17 +32,14 @@ function createStepCounterSource(clock: Clock): PaceSource<StepReading> {
   };
 }
 
-/**
- * iOS adds steps to its history in batches, so a repeated count does not mean that the runner has
- * stopped. As on Android, only a changed count is reported.
- */
+/** iOS adds steps to its history in batches, so a count can repeat while the runner is moving. */
 function createPollingSource(clock: Clock): PaceSource<StepReading> {
   return {
     subscribe(listener, onError) {
       let isSubscribed = true;
       let startEpochMs = clock.getEpochMs();
       let nextPollMs = clock.getMonotonicMs();
-      let lastStepCount: number | null = null;
+      let hasReading = false;
       let isQueryPending = false;
 
       async function pollStepCount(t: number): Promise<void> {
@@ -55,13 +53,12 @@ function createPollingSource(clock: Clock): PaceSource<StepReading> {
         isQueryPending = false;
         if (!isSubscribed) return;
 
-        const hasFirstQueryFailed = stepCount === null && lastStepCount === null;
-        if (hasFirstQueryFailed) {
+        if (stepCount !== null) {
+          hasReading = true;
+          listener({ t, stepCount });
+        } else if (!hasReading) {
           unsubscribeFromTicks();
           onError();
-        } else if (stepCount !== null && stepCount !== lastStepCount) {
-          lastStepCount = stepCount;
-          listener({ t, stepCount });
         }
       }
 

@@ -3,9 +3,10 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { createLocationSource } from '../../../adapters/sensors/locationSource';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { flushPromises } from '../audio/flushPromises';
+import { advanceClock } from './advanceClock';
 import { deferNextCall } from './deferNextCall';
-import { createManualClock } from './manualClock';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
@@ -23,7 +24,7 @@ let unsubscribe;
 
 beforeEach(() => {
   jest.resetAllMocks();
-  clock = createManualClock();
+  clock = new FakeClock();
   Location.hasStartedLocationUpdatesAsync.mockResolvedValueOnce(false).mockResolvedValue(true);
 });
 
@@ -139,7 +140,7 @@ describe('lifecycle', () => {
 describe('fixes', () => {
   beforeEach(async () => {
     unsubscribe = createSource().subscribe(listener, onError);
-    await clock.advanceTime(3000);
+    await advanceClock(clock, 3000);
   });
 
   test('reports each fix of a batch at its own monotonic time', async () => {

@@ -2,10 +2,11 @@ import { Pedometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { createPedometerSource } from '../../../adapters/sensors/pedometerSource';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { createEmitter } from '../../../domain/emitter';
 import { loadStepCounterModule } from '../../../modules/step-counter/stepCounterModule';
+import { advanceClock } from './advanceClock';
 import { deferNextCall } from './deferNextCall';
-import { createManualClock } from './manualClock';
 
 jest.mock('expo-sensors', () => ({ Pedometer: { getStepCountAsync: jest.fn() } }));
 jest.mock('../../../modules/step-counter/stepCounterModule');
@@ -16,7 +17,8 @@ let clock;
 
 beforeEach(() => {
   jest.resetAllMocks();
-  clock = createManualClock();
+  clock = new FakeClock();
+  clock.epochOffsetMs = Date.parse('2026-01-01T08:00:00Z');
 });
 
 const subscribeToSteps = () => createPedometerSource(clock).subscribe(listener, onError);
@@ -37,7 +39,7 @@ if (Platform.OS === 'android') {
 
   test('reports a late event at its own time', async () => {
     subscribeToSteps();
-    await clock.advanceTime(10_000);
+    await advanceClock(clock, 10_000);
 
     stepEvents.emit({ monotonicMs: 4000, stepCount: 1720 });
 
@@ -47,7 +49,7 @@ if (Platform.OS === 'android') {
   });
 
   test('dates the initial count at the start of the subscription', async () => {
-    await clock.advanceTime(10_000);
+    await advanceClock(clock, 10_000);
     subscribeToSteps();
 
     stepEvents.emit({ monotonicMs: 500, stepCount: 9000 });
@@ -81,7 +83,7 @@ if (Platform.OS === 'ios') {
   test('queries the steps since the subscription once a second', async () => {
     subscribeToSteps();
 
-    await clock.advanceTime(2000);
+    await advanceClock(clock, 2000);
 
     expect(Pedometer.getStepCountAsync.mock.calls).toEqual([
       [new Date('2026-01-01T08:00:00Z'), new Date('2026-01-01T08:00:00.250Z')],
@@ -89,15 +91,15 @@ if (Platform.OS === 'ios') {
     ]);
   });
 
-  test('reports only the counts that changed', async () => {
-    Pedometer.getStepCountAsync.mockResolvedValueOnce({ steps: 0 });
+  test('reports each count at the time of its query', async () => {
     Pedometer.getStepCountAsync.mockResolvedValueOnce({ steps: 0 });
     subscribeToSteps();
 
-    await clock.advanceTime(5000);
+    await advanceClock(clock, 3000);
 
     expect(listener.mock.calls.flat()).toEqual([
       { t: 250, stepCount: 0 },
+      { t: 1250, stepCount: 8 },
       { t: 2250, stepCount: 8 },
     ]);
   });
@@ -106,7 +108,7 @@ if (Platform.OS === 'ios') {
     deferNextCall(Pedometer.getStepCountAsync);
     subscribeToSteps();
 
-    await clock.advanceTime(5000);
+    await advanceClock(clock, 5000);
 
     expect(Pedometer.getStepCountAsync).toHaveBeenCalledTimes(1);
   });
@@ -114,8 +116,8 @@ if (Platform.OS === 'ios') {
   test('keeps the query range valid when the system clock is set back', async () => {
     subscribeToSteps();
 
-    clock.shiftEpoch(-3_600_000);
-    await clock.advanceTime(2000);
+    clock.epochOffsetMs -= 3_600_000;
+    await advanceClock(clock, 2000);
 
     expect(Pedometer.getStepCountAsync).toHaveBeenLastCalledWith(
       new Date('2026-01-01T07:00:00.250Z'),
@@ -127,10 +129,10 @@ if (Platform.OS === 'ios') {
     Pedometer.getStepCountAsync.mockRejectedValue(new Error('Not authorized'));
     subscribeToSteps();
 
-    await clock.advanceTime(5000);
+    await advanceClock(clock, 5000);
 
     expect(onError).toHaveBeenCalledTimes(1);
-    expect(clock.getListenerCount()).toBe(0);
+    expect(clock.ticks.getListenerCount()).toBe(0);
   });
 
   test('goes on polling after a later query fails', async () => {
@@ -138,7 +140,7 @@ if (Platform.OS === 'ios') {
     Pedometer.getStepCountAsync.mockRejectedValueOnce(new Error('Query failed'));
     subscribeToSteps();
 
-    await clock.advanceTime(3000);
+    await advanceClock(clock, 3000);
 
     expect(listener).toHaveBeenLastCalledWith({ t: 2250, stepCount: 8 });
     expect(onError).not.toHaveBeenCalled();
@@ -147,12 +149,12 @@ if (Platform.OS === 'ios') {
   test('stops polling and drops a pending result when unsubscribed', async () => {
     const resolveQuery = deferNextCall(Pedometer.getStepCountAsync);
     const unsubscribe = subscribeToSteps();
-    await clock.advanceTime(250);
+    await advanceClock(clock, 250);
 
     unsubscribe();
     await resolveQuery({ steps: 3 });
 
     expect(listener).not.toHaveBeenCalled();
-    expect(clock.getListenerCount()).toBe(0);
+    expect(clock.ticks.getListenerCount()).toBe(0);
   });
 }

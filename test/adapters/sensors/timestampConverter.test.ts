@@ -1,5 +1,6 @@
 import { createTimestampConverter } from '../../../adapters/sensors/timestampConverter';
-import { createManualClock } from './manualClock';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
+import { advanceClock } from './advanceClock';
 
 const HOUR_MS = 3_600_000;
 
@@ -8,7 +9,7 @@ let convertTimestamps;
 let getSatelliteMs;
 
 beforeEach(() => {
-  clock = createManualClock();
+  clock = new FakeClock();
   convertTimestamps = createTimestampConverter(clock);
   const initialEpochMs = clock.getEpochMs();
   getSatelliteMs = () => initialEpochMs + clock.getMonotonicMs();
@@ -18,14 +19,14 @@ beforeEach(() => {
 async function deliverFixes(fixCount, getTimestampMs) {
   const monotonicTimesMs = [];
   for (let index = 0; index < fixCount; index += 1) {
-    await clock.advanceTime(1000);
+    await advanceClock(clock, 1000);
     monotonicTimesMs.push(...convertTimestamps([getTimestampMs()]));
   }
   return monotonicTimesMs;
 }
 
 test('keeps the age of each fix in a batch', async () => {
-  await clock.advanceTime(60_000);
+  await advanceClock(clock, 60_000);
   const timestampsMs = [50_000, 20_000, 300].map((ageMs) => clock.getEpochMs() - ageMs);
 
   expect(convertTimestamps(timestampsMs)).toEqual([10_000, 40_000, 59_700]);
@@ -37,7 +38,7 @@ test('dates a cached first fix before the start, without shifting later fixes', 
 });
 
 test('keeps the ages in a backlog of batches that are delivered at once', async () => {
-  await clock.advanceTime(60_000);
+  await advanceClock(clock, 60_000);
 
   const monotonicTimesMs = [30_000, 20_000, 10_000].flatMap((ageMs) =>
     convertTimestamps([clock.getEpochMs() - ageMs]),
@@ -49,19 +50,19 @@ test('keeps the ages in a backlog of batches that are delivered at once', async 
 test.each([HOUR_MS, -HOUR_MS])('is unaffected by a clock change of %i ms', async (offsetMs) => {
   await deliverFixes(2, clock.getEpochMs);
 
-  clock.shiftEpoch(offsetMs);
+  clock.epochOffsetMs += offsetMs;
 
   expect(await deliverFixes(2, clock.getEpochMs)).toEqual([3000, 4000]);
 });
 
 test('corrects at once for a system clock that is behind satellite time', async () => {
-  clock.shiftEpoch(-HOUR_MS);
+  clock.epochOffsetMs -= HOUR_MS;
 
   expect(await deliverFixes(3, getSatelliteMs)).toEqual([1000, 2000, 3000]);
 });
 
 test('corrects after 3 s for a system clock that is ahead of satellite time', async () => {
-  clock.shiftEpoch(HOUR_MS);
+  clock.epochOffsetMs += HOUR_MS;
   await deliverFixes(3, getSatelliteMs);
 
   expect(await deliverFixes(3, getSatelliteMs)).toEqual([4000, 5000, 6000]);

@@ -2,9 +2,10 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, ScanMode } from 'react-native-ble-plx';
 
 import { createWatchClient } from '../../../adapters/sensors/watchClient';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { flushPromises } from '../audio/flushPromises';
+import { advanceClock } from './advanceClock';
 import { deferNextCall } from './deferNextCall';
-import { createManualClock } from './manualClock';
 import { EXPECTED_SERVICE_UUID, mockAndroidPermissions, mockBluetooth } from './mockBluetooth';
 
 jest.mock('react-native-ble-plx', () => ({
@@ -26,7 +27,7 @@ beforeEach(() => {
   mockAndroidPermissions({ apiLevel: 31, result: 'granted' });
   bluetooth = mockBluetooth();
   manager = bluetooth.manager;
-  clock = createManualClock();
+  clock = new FakeClock();
   unsubscribe = createWatchClient(clock).createPaceSource('watch-1').subscribe(listener, jest.fn());
 });
 
@@ -53,7 +54,7 @@ test('monitors the measurement characteristic of the paired device', async () =>
 
 test('reports a packet as a sample at its time of arrival', async () => {
   await connectWatch();
-  await clock.advanceTime(1500);
+  await advanceClock(clock, 1500);
 
   await bluetooth.emitNotification(PACKET);
 
@@ -74,10 +75,10 @@ test.each([null, '', 'AAA='])('skips the value %p and stays connected', async (v
 test('connects to a watch that starts broadcasting after 3 minutes', async () => {
   manager.connectToDevice.mockRejectedValue(new Error('Device not found'));
   await bluetooth.emitState('PoweredOn');
-  await clock.advanceTime(180_000);
+  await advanceClock(clock, 180_000);
 
   manager.connectToDevice.mockResolvedValue({});
-  await clock.advanceTime(7000);
+  await advanceClock(clock, 7000);
   await advertiseWatch();
   await bluetooth.emitNotification(PACKET);
 
@@ -88,10 +89,10 @@ test.each(['emitDisconnection', 'emitNotificationError'])(
   'reconnects on the next tick after %s',
   async (methodName) => {
     await connectWatch();
-    await clock.advanceTime(10_000);
+    await advanceClock(clock, 10_000);
 
     await bluetooth[methodName]();
-    await clock.advanceTime(250);
+    await advanceClock(clock, 250);
     await advertiseWatch();
 
     expect(manager.monitorCharacteristicForDevice).toHaveBeenCalledTimes(2);
@@ -105,7 +106,7 @@ test.each([
   manager.discoverAllServicesAndCharacteristicsForDevice.mockRejectedValue(new Error('GATT 133'));
   await connectWatch();
 
-  await clock.advanceTime(elapsedMs);
+  await advanceClock(clock, elapsedMs);
   await advertiseWatch();
 
   expect(manager.connectToDevice).toHaveBeenCalledTimes(expectedCount);
@@ -116,10 +117,10 @@ test.each([
   [30_000, [['watch-1']]],
 ])('%i ms after the last sample, the disconnections are %j', async (elapsedMs, expectedCalls) => {
   await connectWatch();
-  await clock.advanceTime(20_000);
+  await advanceClock(clock, 20_000);
   await bluetooth.emitNotification(PACKET);
 
-  await clock.advanceTime(elapsedMs);
+  await advanceClock(clock, elapsedMs);
 
   expect(manager.cancelDeviceConnection.mock.calls).toEqual(expectedCalls);
 });
@@ -127,7 +128,7 @@ test.each([
 test('makes no attempt while Bluetooth is off, and one when it is switched on', async () => {
   await connectWatch();
   await bluetooth.emitState('PoweredOff');
-  await clock.advanceTime(60_000);
+  await advanceClock(clock, 60_000);
   await advertiseWatch();
   expect(manager.connectToDevice).toHaveBeenCalledTimes(1);
 
@@ -143,7 +144,7 @@ test('disconnects and removes every listener when unsubscribed', async () => {
 
   expect(manager.cancelDeviceConnection.mock.calls).toEqual([['watch-1']]);
   expect(bluetooth.getListenerCount()).toBe(0);
-  expect(clock.getListenerCount()).toBe(0);
+  expect(clock.ticks.getListenerCount()).toBe(0);
 });
 
 test('closes a connection that completes after unsubscribing', async () => {

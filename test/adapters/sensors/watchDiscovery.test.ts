@@ -2,8 +2,8 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, BleManager, ScanMode } from 'react-native-ble-plx';
 
 import { createWatchClient } from '../../../adapters/sensors/watchClient';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { flushPromises } from '../audio/flushPromises';
-import { createManualClock } from './manualClock';
 import { EXPECTED_SERVICE_UUID, mockAndroidPermissions, mockBluetooth } from './mockBluetooth';
 
 jest.mock('react-native-ble-plx', () => ({
@@ -20,7 +20,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   mockAndroidPermissions({ apiLevel: 31, result: 'granted' });
   bluetooth = mockBluetooth();
-  client = createWatchClient(createManualClock());
+  client = createWatchClient(new FakeClock());
 });
 
 async function startScan(state = 'PoweredOn') {
