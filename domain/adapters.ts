@@ -16,6 +16,8 @@ export interface SystemAdapter {
   createUuid: () => string;
   /** Returns the phone's preferred BCP 47 language tags, most preferred first. */
   getLanguageTags: () => string[];
+  /** Returns 0 if the phone's calendar starts its weeks on Sunday, and otherwise 1 for Monday. */
+  getWeekStartDay: () => 0 | 1;
   setKeepAwake: (isEnabled: boolean) => void;
 }
 

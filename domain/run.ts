@@ -22,3 +22,8 @@ export type Run = z.infer<typeof runSchema>;
 export function isRunSavable({ distanceM, durationS }: Run): boolean {
   return distanceM >= MIN_SAVED_DISTANCE_M && durationS >= MIN_SAVED_DURATION_S;
 }
+
+/** `startedAt` is always in UTC, so its text order is its time order. */
+export function sortRunsNewestFirst(runs: Iterable<Run>): Run[] {
+  return Array.from(runs).sort((first, second) => (first.startedAt < second.startedAt ? 1 : -1));
+}
