@@ -1,3 +1,4 @@
+import type { Track } from './music';
 import type { SongBpm } from './songBpm';
 
 export const MIN_PLAYBACK_RATE = 0.5;
@@ -5,6 +6,8 @@ export const MAX_PLAYBACK_RATE = 2;
 
 /** A song "fits" a target when its rate is within this distance of 1. */
 const FIT_TOLERANCE = 0.08;
+
+type BpmValue = Pick<SongBpm, 'bpm' | 'origin'>;
 
 interface Tempos {
   targetBpm: number;
@@ -29,16 +32,24 @@ export function foldToNearestOctave(bpm: number, referenceBpm: number): number {
 }
 
 /** Returns an entered BPM unchanged, and any other in the octave nearest to `targetBpm`. */
-export function selectSongBpm({ bpm, origin }: SongBpm, targetBpm: number): number {
+export function selectSongBpm({ bpm, origin }: BpmValue, targetBpm: number): number {
   return origin === 'manual' ? bpm : foldToNearestOctave(bpm, targetBpm);
 }
 
 /** Returns the rate at which the track of `entry` would start playing. */
-export function calculateInitialRate(entry: SongBpm, targetBpm: number): number {
+export function calculateInitialRate(entry: BpmValue, targetBpm: number): number {
   return calculatePlaybackRate({ targetBpm, songBpm: selectSongBpm(entry, targetBpm) });
 }
 
-export function doesSongFitTarget(entry: SongBpm, targetBpm: number): boolean {
-  const rate = calculateInitialRate(entry, targetBpm);
-  return rate >= 1 - FIT_TOLERANCE && rate <= 1 + FIT_TOLERANCE;
+export function selectFittingTracks(
+  tracks: readonly Track[],
+  entries: ReadonlyMap<string, SongBpm>,
+  targetBpm: number,
+): Track[] {
+  return tracks.filter((track) => {
+    const entry = entries.get(track.id);
+    if (!entry) return false;
+    const rate = calculateInitialRate(entry, targetBpm);
+    return rate >= 1 - FIT_TOLERANCE && rate <= 1 + FIT_TOLERANCE;
+  });
 }
