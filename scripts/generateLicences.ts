@@ -1,6 +1,6 @@
 // Writes assets/licences.json for the About screen. It lists the production dependencies, every
 // package in the phone bundles, every autolinked Expo module, and the fonts and native libraries in
-// assets/notices/libraries.json, which have no package.json and are listed by hand.
+// assets/notices/libraries.json, which have no package.json to discover them by.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -14,6 +14,13 @@ interface LicenceEntry {
   version: string;
   licence: string;
   text: string;
+}
+
+interface PackageManifest {
+  name: string;
+  version: string;
+  license: string;
+  author?: string | { name: string };
 }
 
 interface Library {
@@ -54,14 +61,15 @@ function listPackageDirectories(): string[] {
 
 /** A package published without a licence file gets the standard terms of its declared licence. */
 function readPackageEntry(directory: string): LicenceEntry {
-  const { name, version, license } = readJson<Record<string, string>>(
+  const { name, version, license, author } = readJson<PackageManifest>(
     path.join(directory, 'package.json'),
   );
+  const authorName = typeof author === 'string' ? author : author?.name;
   const fileName = readdirSync(directory).find((entry) => LICENCE_FILE_PATTERN.test(entry));
   const terms = fileName
     ? { termsPath: path.join(directory, fileName) }
     : {
-        notice: `Copyright (c) the authors of ${name}`,
+        notice: `Copyright (c) ${authorName ?? `the authors of ${name}`}`,
         termsPath: path.join(NOTICES_DIRECTORY, `${license}.txt`),
       };
   return readLibraryEntry({ name, version, licence: license, ...terms });
@@ -83,8 +91,14 @@ function unwrapParagraphs(text: string): string {
 }
 
 function generateLicences(): void {
+  // npm can install one version of a package in several directories.
+  const packageEntriesById = new Map(
+    listPackageDirectories()
+      .map(readPackageEntry)
+      .map((entry) => [`${entry.name}@${entry.version}`, entry]),
+  );
   const entries = [
-    ...listPackageDirectories().map(readPackageEntry),
+    ...packageEntriesById.values(),
     ...readJson<Library[]>(path.join(NOTICES_DIRECTORY, 'libraries.json')).map(readLibraryEntry),
   ].sort((first, second) => first.name.localeCompare(second.name, 'en'));
 

@@ -18,6 +18,12 @@ test('gives every package a licence name and a text', () => {
   expect(packages.filter(({ licence, textIndex }) => !licence || !texts[textIndex])).toEqual([]);
 });
 
+test('lists each version of a package once', () => {
+  expect(new Set(packages.map(({ name, version }) => `${name}@${version}`)).size).toBe(
+    packages.length,
+  );
+});
+
 test('stores each text once', () => {
   expect(new Set(texts).size).toBe(texts.length);
 });
