@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
 
 import type { SystemAdapter } from '../../domain/adapters';
 import { ignoreRejection } from '../audio/ignoreRejection';
@@ -11,6 +11,7 @@ export function createSystemAdapter(): SystemAdapter {
   return {
     createUuid: () => randomUUID(),
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    getWeekStartDay: () => (getCalendars()[0].firstWeekday === Weekday.SUNDAY ? 0 : 1),
     setKeepAwake(isEnabled) {
       // Both calls reject on Android while the app has no activity.
       ignoreRejection(
