@@ -17,7 +17,8 @@ export async function launchChromium(): Promise<Browser> {
 }
 
 function findExecutablePath(): string {
-  const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : EXECUTABLE_NAMES;
+  const configuredPath = String(process.env.CHROMIUM_PATH ?? '');
+  const candidates = configuredPath ? [configuredPath] : EXECUTABLE_NAMES;
   for (const candidate of candidates) {
     const executablePath = which.sync(candidate, { nothrow: true });
     if (executablePath !== null) return executablePath;
