@@ -2,10 +2,7 @@ import { getCadenceStatus } from '../cadence';
 import { getMovingCadence, getRunningCadence } from './gait';
 import { addToRecording } from './recording';
 import type { Totals } from './totals';
-import type { Workout } from './workout';
-
-/** "Match my cadence" considers this much elapsed time. */
-const RECENT_CADENCE_WINDOW_S = 30;
+import { RECENT_CADENCE_WINDOW_S, type Workout } from './workout';
 
 function calculateIncrement(workout: Workout, durationS: number): Partial<Totals> {
   const beatCount = (workout.targetBpm * durationS) / 60;

@@ -13,30 +13,34 @@ export interface PendingRange extends TimeRange {
   source: DistanceSource;
 }
 
+function pruneRanges(ranges: readonly PendingRange[]): PendingRange[] {
+  return ranges.filter(({ startT, endT }) => startT < endT).slice(-MAX_PENDING_RANGE_COUNT);
+}
+
 export function openRange(
   ranges: readonly PendingRange[],
   source: DistanceSource,
   startT: number,
 ): PendingRange[] {
-  return [...ranges, { source, startT, endT: Infinity }].slice(-MAX_PENDING_RANGE_COUNT);
+  return pruneRanges([...ranges, { source, startT, endT: Infinity }]);
 }
 
 export function closeRange(ranges: readonly PendingRange[], endT: number): PendingRange[] {
-  return ranges
-    .map((range) => (range.endT === Infinity ? { ...range, endT } : range))
-    .filter((range) => range.startT < range.endT);
+  return pruneRanges(ranges.map((range) => ({ ...range, endT: Math.min(range.endT, endT) })));
 }
 
-/** Gives `source` the open range from `earliestT` on. The previous source keeps the time before. */
-export function reassignOpenRange(
+/** Gives `source` all pending time from `switchT` on. Earlier time keeps its source. */
+export function reassignRanges(
   ranges: readonly PendingRange[],
   source: DistanceSource,
-  earliestT: number,
-): readonly PendingRange[] {
-  const range = ranges.find(({ endT }) => endT === Infinity);
-  if (!range) return ranges;
-  const switchT = Math.max(range.startT, earliestT);
-  return openRange(closeRange(ranges, switchT), source, switchT);
+  switchT: number,
+): PendingRange[] {
+  return pruneRanges(
+    ranges.flatMap((range) => [
+      { ...range, endT: Math.min(range.endT, switchT) },
+      { source, startT: Math.max(range.startT, switchT), endT: range.endT },
+    ]),
+  );
 }
 
 /**

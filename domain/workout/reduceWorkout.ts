@@ -2,7 +2,7 @@ import { addLocationFix } from '../gps/gpsTracker';
 import type { LocationFix, SensorSample, StepReading } from '../sensors';
 import { advanceClock } from './advanceClock';
 import { updateCadenceCue, updateCallout } from './announcements';
-import { closeRange, consumeRanges, openRange, reassignOpenRange } from './pendingRanges';
+import { closeRange, consumeRanges, openRange, reassignRanges } from './pendingRanges';
 import { addToRecording } from './recording';
 import { MIN_MOVING_SPEED_MPS } from './segments';
 import {
@@ -121,7 +121,7 @@ function updateSource(workout: Workout): Workout {
   const next = { ...workout, ...selectSource(workout) };
   const source = getDistanceSource(next);
   if (source === getDistanceSource(workout)) return next;
-  const pendingRanges = reassignOpenRange(next.pendingRanges, source, getEarliestSwitchT(next));
+  const pendingRanges = reassignRanges(next.pendingRanges, source, getEarliestSwitchT(next));
   return recordMovement({ ...next, pendingRanges }, source);
 }
 

@@ -1,6 +1,11 @@
 import { INITIAL_GPS_TRACKER, hasGpsSignal, type GpsTracker } from '../gps/gpsTracker';
 import { MIN_RUNNING_SPEED_MPS, sumMovement } from './segments';
-import { INITIAL_STEP_TRACKER, getStepCadence, type StepTracker } from './stepTracker';
+import {
+  INITIAL_STEP_TRACKER,
+  MAX_CADENCE_SPM,
+  getStepCadence,
+  type StepTracker,
+} from './stepTracker';
 import {
   INITIAL_WATCH_TRACKER,
   WATCH_TIMEOUT_MS,
@@ -87,11 +92,14 @@ export function getCurrentSpeed({ source, watch, gps, t }: SensorState): number 
   return hasGpsSignal(gps, t) ? gps.windowSpeedMps : null;
 }
 
-/** A watch that does not measure cadence sends 0 or nothing; the pedometer then supplies it. */
-export function getCurrentCadence({ source, watch, steps, t }: SensorState): number | null {
-  const watchCadenceSpm = watch.lastSample?.cadenceSpm ?? 0;
-  const hasWatchCadence = Number.isFinite(watchCadenceSpm) && watchCadenceSpm > 0;
-  return source === 'watch' && hasWatchCadence ? watchCadenceSpm : getStepCadence(steps, t);
+/** Returns null unless the watch is the source and measures cadence. One that does not sends 0. */
+export function getWatchCadence({ source, watch }: SensorState): number | null {
+  const cadenceSpm = watch.lastSample?.cadenceSpm ?? 0;
+  return source === 'watch' && cadenceSpm > 0 && cadenceSpm <= MAX_CADENCE_SPM ? cadenceSpm : null;
+}
+
+export function getCurrentCadence(sensors: SensorState): number | null {
+  return getWatchCadence(sensors) ?? getStepCadence(sensors.steps, sensors.t);
 }
 
 /** Resets each tracker that has no signal, so that it does not measure across its current gap. */

@@ -1,10 +1,13 @@
 import { clampTargetBpm } from '../settings';
+import { getRunningCadence } from './gait';
 import { openRange, type PendingRange } from './pendingRanges';
 import { EMPTY_RECORDING, type Recording } from './recording';
-import { initializeSensorState, type SensorState } from './sensorState';
+import { getWatchCadence, initializeSensorState, type SensorState } from './sensorState';
+import { calculateStepCadenceSince } from './stepTracker';
 import { calculateAveragePace } from './totals';
 
-/** "Match my cadence" needs this much running among the recent cadences. */
+/** "Match my cadence" considers this much time, and needs MIN_MATCHING_DURATION_S of running. */
+export const RECENT_CADENCE_WINDOW_S = 30;
 const MIN_MATCHING_DURATION_S = 10;
 
 export interface Workout extends SensorState {
@@ -90,10 +93,16 @@ export function getSourceStatus(workout: Workout): 'searching' | 'watch' | 'gps'
  * Returns the target nearest to the runner's cadence over the last 30 s, or null if too little of
  * that time was spent running. The median ignores the transition into or out of a walk.
  */
-export function getMatchingTargetBpm({ recentCadencesSpm }: Workout): number | null {
-  const sortedCadencesSpm = recentCadencesSpm
+export function getMatchingTargetBpm(workout: Workout): number | null {
+  const sortedCadencesSpm = workout.recentCadencesSpm
     .filter((cadenceSpm) => cadenceSpm !== null)
     .sort((first, second) => first - second);
   if (sortedCadencesSpm.length < MIN_MATCHING_DURATION_S) return null;
-  return clampTargetBpm(sortedCadencesSpm[Math.floor(sortedCadencesSpm.length / 2)]);
+  const medianSpm = sortedCadencesSpm[Math.floor(sortedCadencesSpm.length / 2)];
+
+  // Each pedometer cadence is already a long average, so their median would reflect older steps.
+  const isPedometerRun = getWatchCadence(workout) === null && getRunningCadence(workout) !== null;
+  const startT = workout.t - RECENT_CADENCE_WINDOW_S * 1000;
+  const stepCadenceSpm = isPedometerRun ? calculateStepCadenceSince(workout.steps, startT) : null;
+  return clampTargetBpm(stepCadenceSpm ?? medianSpm);
 }
