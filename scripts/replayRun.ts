@@ -44,13 +44,11 @@ function parseRow(columns: string[], cells: string[], lineNumber: number): Row {
 }
 
 function parseRows(text: string): Row[] {
-  const [header = [], ...lines] = Papa.parse<string[]>(text, { delimiter: ',' }).data;
+  const [header = [], ...lines] = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n')).data;
   const columns = header.map((column) => column.trim().toLowerCase());
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) {
-    throw new Error(
-      `line 1: expected a comma-separated UTF-8 header, missing ${missingColumns.join(', ')}`,
-    );
+    throw new Error(`line 1: expected a CSV header, missing ${missingColumns.join(', ')}`);
   }
   const rows = lines.flatMap((cells, index) =>
     cells.join('').trim() === '' ? [] : [parseRow(columns, cells, index + 2)],
