@@ -1,5 +1,6 @@
 import type { IncrementalTask } from '../incrementalTask';
 import { parseSongBpm } from '../songBpm';
+import { normalizeText } from '../text';
 import { findColumnIndexes, type ColumnIndexes } from './columns';
 import { CHUNK_LENGTH, readRecords, type CsvRecord } from './readRecords';
 
@@ -10,7 +11,7 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const HEADER_SEARCH_RECORD_COUNT = 20;
 /** NUL occurs in binary and UTF-16 files; U+FFFD replaces bytes that are not valid UTF-8. */
 const NON_TEXT_CHARACTER = /[\0\ufffd]/;
-const BPM_UNIT = /bpm$/i;
+const BPM_UNIT = /bpm$/;
 
 export interface BpmListRow {
   lineNumber: number;
@@ -69,7 +70,7 @@ function parseRow(
     return { lineNumber, title, bpmText: cells.slice(columns.bpm).join(delimiter) };
   }
   const bpmText = cells[columns.bpm] ?? '';
-  const bpm = parseSongBpm(bpmText.replace(BPM_UNIT, ''));
+  const bpm = parseSongBpm(normalizeText(bpmText).replace(BPM_UNIT, ''));
   if (title === '' || bpm === null) return { lineNumber, title, bpmText };
   return { lineNumber, title, artist: cells[columns.artist] ?? '', bpm };
 }

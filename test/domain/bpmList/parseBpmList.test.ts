@@ -61,6 +61,7 @@ describe('rows', () => {
     ['padded cells', ' Uphill , Ana , 87.5 '],
     ['a quoted decimal comma', 'Uphill,Ana,"87,5"'],
     ['a unit after the BPM', 'Uphill,Ana,87.5 BPM'],
+    ['full-width digits', 'Uphill,Ana,８７．５'],
     ['trailing delimiters', 'Uphill,Ana,87.5,,'],
   ])('accepts %s', (_description, line) => {
     expect(parseLines(HEADER, line).rows).toEqual([ROW]);
