@@ -1,48 +1,30 @@
 import type { IncrementalTask } from '../incrementalTask';
+import type { Onset } from './onsets';
 import { findMaxIndex } from './statistics';
 
-/** Weaker peaks of the onset envelope are mostly noise. */
-const MIN_ONSET_STRENGTH = 0.5;
-const FRAMES_PER_STEP = 8192;
 /** The number of bins into which a phase histogram divides one beat. */
 const BIN_COUNT = 128;
-/** An onset is spread over this many bins on each side: 12 ms at 120 BPM. */
-const SPREAD_BINS = 3;
-/** The first search aligns onsets within spans of this many frames (12 s). */
-const FIRST_SPAN_FRAMES = 2048;
+/** The weight of an onset falls to zero at this distance in bins: 8 ms at 120 BPM. */
+const SPREAD_BINS = 2;
+/** The first search aligns onsets within spans of this many frames (24 s). */
+const FIRST_SPAN_FRAMES = 4096;
 /** Each search has spans this many times as long, and periods as many times as close together. */
 const SPAN_GROWTH = 4;
 /** Periods tried on each side of the best one so far. */
-const SEARCH_RADIUS = 6;
-/** Searching ends when neighbouring periods differ by less than this over the whole track. */
+const SEARCH_RADIUS = 12;
+/** Searching ends when neighbouring periods drift apart by less than this over the whole track. */
 const PRECISION_FRAMES = 0.1;
+/** An off-beat falls from 1/2 of a beat (straight) through 2/3 (swung) to 3/4 (dotted). */
+const OFF_BEAT_START_BIN = BIN_COUNT / 2;
+const OFF_BEAT_END_BIN = (3 * BIN_COUNT) / 4;
+/** Below 1, so that the stronger of two onsets half a beat apart is the beat. */
+const OFF_BEAT_WEIGHT = 0.5;
 
 /** Both values are in frames. */
 interface BeatGrid {
   period: number;
   /** The position of the earliest beat, from 0 up to `period`. */
   offset: number;
-}
-
-interface Onset {
-  position: number;
-  strength: number;
-}
-
-/** Finds the peaks of `envelope`, each placed between frames by a parabola through three values. */
-function* findOnsets(envelope: Float32Array): IncrementalTask<Onset[]> {
-  const onsets: Onset[] = [];
-  for (let frame = 1; frame < envelope.length - 1; frame++) {
-    if (frame % FRAMES_PER_STEP === 0) yield 0;
-    const strength = envelope[frame];
-    if (strength < MIN_ONSET_STRENGTH) continue;
-    const rise = strength - envelope[frame - 1];
-    const fall = strength - envelope[frame + 1];
-    if (rise > 0 && fall >= 0) {
-      onsets.push({ position: frame + (rise - fall) / (2 * (rise + fall)), strength });
-    }
-  }
-  return onsets;
 }
 
 /** Sums the strengths of `onsets` by their phase within `period`. */
@@ -63,22 +45,33 @@ function createPhaseHistogram(onsets: readonly Onset[], period: number): Float32
   return histogram;
 }
 
-/** The score is highest when the onsets of each span recur at the same phases of `period`. */
+/** The score is highest when `onsets` recur at the same phases of `period`. */
 function scoreAlignment(onsets: readonly Onset[], period: number): number {
   return createPhaseHistogram(onsets, period).reduce((sum, value) => sum + value * value, 0);
 }
 
+/** Returns the phase, from 0 to 1, with the strongest onsets and an off-beat that fits them. */
+function findBeatPhase(onsets: readonly Onset[], period: number): number {
+  const histogram = createPhaseHistogram(onsets, period);
+  const twoBeats = [...histogram, ...histogram];
+  const scores = histogram.map((strength, bin) => {
+    const offBeats = twoBeats.slice(bin + OFF_BEAT_START_BIN, bin + OFF_BEAT_END_BIN + 1);
+    return strength + OFF_BEAT_WEIGHT * Math.max(...offBeats);
+  });
+  return findMaxIndex(scores) / BIN_COUNT;
+}
+
 /**
- * Refines `approximatePeriod` until onsets stay in phase over the whole track, then takes their
- * strongest phase as the beat. Short spans tolerate a coarse period and long spans resolve a fine
- * one, so a few small searches replace one that would grow with the square of the duration.
+ * Refines `approximatePeriod` until `onsets` stay in phase over all `frameCount` frames. Short
+ * spans tolerate a coarse period and long spans resolve a fine one, so a few small searches replace
+ * one whose cost would grow with the square of the duration.
  */
 export function* fitBeatGrid(
-  envelope: Float32Array,
+  onsets: readonly Onset[],
   approximatePeriod: number,
+  frameCount: number,
 ): IncrementalTask<BeatGrid> {
-  const onsets = yield* findOnsets(envelope);
-  const maxSpanFrames = envelope.length / PRECISION_FRAMES;
+  const maxSpanFrames = frameCount / PRECISION_FRAMES;
   let period = approximatePeriod;
   for (let spanFrames = FIRST_SPAN_FRAMES; spanFrames < maxSpanFrames; spanFrames *= SPAN_GROWTH) {
     // Neighbouring periods drift apart by one frame over one span.
@@ -87,7 +80,7 @@ export function* fitBeatGrid(
       (_, index) => period * (1 + (index - SEARCH_RADIUS) / spanFrames),
     );
     const scores = periods.map(() => 0);
-    const onsetsPerSpan = Math.ceil(onsets.length / Math.ceil(envelope.length / spanFrames));
+    const onsetsPerSpan = Math.ceil(onsets.length / Math.ceil(frameCount / spanFrames));
     for (let start = 0; start < onsets.length; start += onsetsPerSpan) {
       const spanOnsets = onsets.slice(start, start + onsetsPerSpan);
       for (let index = 0; index < periods.length; index++) {
@@ -97,6 +90,5 @@ export function* fitBeatGrid(
     }
     period = periods[findMaxIndex(scores)];
   }
-  const beatPhase = findMaxIndex(createPhaseHistogram(onsets, period)) / BIN_COUNT;
-  return { period, offset: beatPhase * period };
+  return { period, offset: findBeatPhase(onsets, period) * period };
 }

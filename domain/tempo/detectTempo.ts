@@ -3,6 +3,7 @@ import { calculateBandEnergies } from './bandEnergies';
 import { fitBeatGrid } from './beatGrid';
 import { ANALYSIS_SAMPLE_RATE, FRAMES_PER_MINUTE, FRAMES_PER_SECOND } from './frames';
 import { calculateOnsetEnvelope } from './onsetEnvelope';
+import { findOnsets } from './onsets';
 import { findSteadyPeriod } from './steadyPeriod';
 import { calculateTempogram } from './tempogram';
 
@@ -45,6 +46,7 @@ export function* detectTempo(
   const steadyPeriod = yield* scaleProgress(findSteadyPeriod(tempogram, durationS), 0.89, 0.9);
   if (steadyPeriod === null) return null;
 
-  const { period, offset } = yield* scaleProgress(fitBeatGrid(envelope, steadyPeriod), 0.9, 1);
-  return { bpm: FRAMES_PER_MINUTE / period, firstBeatS: offset / FRAMES_PER_SECOND };
+  const onsets = yield* scaleProgress(findOnsets(envelope), 0.9, 0.91);
+  const grid = yield* scaleProgress(fitBeatGrid(onsets, steadyPeriod, envelope.length), 0.91, 1);
+  return { bpm: FRAMES_PER_MINUTE / grid.period, firstBeatS: grid.offset / FRAMES_PER_SECOND };
 }

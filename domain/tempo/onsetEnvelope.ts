@@ -2,15 +2,15 @@ import type { IncrementalTask } from '../incrementalTask';
 import type { BandEnergies } from './bandEnergies';
 import { calculateSum } from './statistics';
 
-/** Energy is compared between windows of this many frames (17 ms). */
-const WINDOW_FRAMES = 3;
+/** Energy is compared between windows of this many frames (23 ms). */
+const WINDOW_FRAMES = 4;
 /** Added to every band, as a share of the track's mean energy, to mute changes too quiet to hear. */
 const RELATIVE_ENERGY_FLOOR = 0.002;
 /** -90 dB of full scale: the floor of a silent track. */
 const ABSOLUTE_ENERGY_FLOOR = 1e-9;
-/** The local mean covers this many frames (46 ms) on each side. */
-const LOCAL_MEAN_RADIUS = 8;
-const FRAMES_PER_STEP = 1024;
+/** The local mean covers this many frames (93 ms) on each side. */
+const LOCAL_MEAN_RADIUS = 16;
+const FRAMES_PER_STEP = 512;
 
 /**
  * Adds to `rises` the log ratio by which each window of `band` exceeds all of the three before it.

@@ -3,12 +3,13 @@ import { findMaxIndex, findMedian } from './statistics';
 import { CANDIDATE_PERIODS, CANDIDATE_SPACING } from './tempogram';
 
 /**
- * The best score of audio with no beat falls with the square root of its duration in seconds. The
- * product of the two stays below 0.3 for speech, noise and random impulses.
+ * The best score of audio with no beat falls with the square root of its duration in seconds, so
+ * this threshold applies to the product of the two.
  */
 const MIN_SIGNIFICANCE = 0.4;
 /** A segment keeps the track's tempo if it is this close to it. Live drummers drift by 1 to 2%. */
 const MAX_TEMPO_DRIFT = 0.025;
+const DRIFT_RADIUS = Math.round(MAX_TEMPO_DRIFT / CANDIDATE_SPACING);
 /** The score that shows a beat at the track's tempo in one segment. */
 const MIN_STEADY_SCORE = 0.06;
 /** The score that shows a beat at any tempo. It is higher, because more candidates can reach it. */
@@ -22,9 +23,8 @@ const MAX_CONFLICTING_RATIO = 0.2;
 
 /** Returns the index of the best candidate within MAX_TEMPO_DRIFT of `centerIndex`. */
 function findNearbyMaxIndex(scores: Float32Array, centerIndex: number): number {
-  const radius = Math.round(MAX_TEMPO_DRIFT / CANDIDATE_SPACING);
-  const start = Math.max(0, centerIndex - radius);
-  return start + findMaxIndex(scores.subarray(start, centerIndex + radius + 1));
+  const start = centerIndex - DRIFT_RADIUS;
+  return start + findMaxIndex(scores.subarray(start, centerIndex + DRIFT_RADIUS + 1));
 }
 
 /** Returns the approximate beat period in frames, or null if there is no beat or it changes. */
@@ -37,7 +37,8 @@ export function* findSteadyPeriod(
     meanScores = meanScores.map((mean, index) => mean + scores[index] / tempogram.length);
     yield 0;
   }
-  const bestIndex = findMaxIndex(meanScores);
+  // The outermost candidates are a margin that only findNearbyMaxIndex can reach.
+  const bestIndex = DRIFT_RADIUS + findMaxIndex(meanScores.subarray(DRIFT_RADIUS, -DRIFT_RADIUS));
   if (meanScores[bestIndex] * Math.sqrt(durationS) < MIN_SIGNIFICANCE) return null;
 
   const steadyPeriods: number[] = [];

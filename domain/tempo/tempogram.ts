@@ -3,8 +3,8 @@ import type { IncrementalTask } from '../incrementalTask';
 import { FRAMES_PER_MINUTE } from './frames';
 
 /** The range spans more than an octave, so a slower or faster song is found doubled or halved. */
-const MIN_CANDIDATE_BPM = 80;
-const MAX_CANDIDATE_BPM = 202;
+const MIN_CANDIDATE_BPM = 78;
+const MAX_CANDIDATE_BPM = 205;
 /** The relative difference between neighbouring candidates. */
 export const CANDIDATE_SPACING = 0.001;
 /** Candidate beat periods in frames, in ascending order. */
@@ -20,22 +20,32 @@ const SEGMENT_FRAMES = 2048;
 /** Zero padding to twice the segment keeps the autocorrelation from wrapping around. */
 const FFT_SIZE = 2 * SEGMENT_FRAMES;
 /** A segment with no stronger onset holds only sustained sound, whose ripple can be periodic. */
-const MIN_PEAK_ONSET_STRENGTH = 2;
+const MIN_PEAK_ONSET_STRENGTH = 3;
 
-/** Returns the autocorrelation of `segment` at each lag in frames, scaled to 1 at lag 0. */
-function autocorrelate(segment: Float32Array, fft: FFT): Float32Array {
-  const input = new Float64Array(FFT_SIZE);
-  const output = new Float64Array(2 * FFT_SIZE);
-  input.set(segment);
-  fft.realTransform(output, input);
+/** Returns interleaved real and imaginary parts, which are valid up to bin FFT_SIZE / 2. */
+function calculateSpectrum(values: Float32Array, fft: FFT): Float64Array {
+  const paddedValues = new Float32Array(FFT_SIZE);
+  paddedValues.set(values);
+  const spectrum = new Float64Array(2 * FFT_SIZE);
+  fft.realTransform(spectrum, paddedValues);
+  return spectrum;
+}
+
+function calculatePowerSpectrum(segment: Float32Array, fft: FFT): Float32Array {
+  const spectrum = calculateSpectrum(segment, fft);
+  const powers = new Float32Array(FFT_SIZE);
   for (let bin = 0; bin <= FFT_SIZE / 2; bin++) {
-    const power = output[2 * bin] ** 2 + output[2 * bin + 1] ** 2;
-    input[bin] = power;
-    input[(FFT_SIZE - bin) % FFT_SIZE] = power;
+    powers[bin] = spectrum[2 * bin] ** 2 + spectrum[2 * bin + 1] ** 2;
+    powers[(FFT_SIZE - bin) % FFT_SIZE] = powers[bin];
   }
-  // The power spectrum is real and even, so the faster real transform serves as its inverse.
-  fft.realTransform(output, input);
-  return segment.map((_, lag) => output[2 * lag] / output[0]);
+  return powers;
+}
+
+/** Returns the correlation at each lag in frames, scaled to 1 at lag 0. */
+function calculateAutocorrelation(powerSpectrum: Float32Array, fft: FFT): Float32Array {
+  // A power spectrum is real and even, so the faster real transform serves as its inverse.
+  const inverse = calculateSpectrum(powerSpectrum, fft);
+  return new Float32Array(SEGMENT_FRAMES).map((_, lag) => inverse[2 * lag] / inverse[0]);
 }
 
 function scorePeriod(correlations: Float32Array, period: number): number {
@@ -63,8 +73,9 @@ export function* calculateTempogram(envelope: Float32Array): IncrementalTask<Flo
     const start = Math.round((lastStart * index) / Math.max(1, segmentCount - 1));
     const segment = envelope.subarray(start, start + SEGMENT_FRAMES);
     if (segment.some((strength) => strength >= MIN_PEAK_ONSET_STRENGTH)) {
-      const correlations = autocorrelate(segment, fft);
+      const powerSpectrum = calculatePowerSpectrum(segment, fft);
       yield (index + 0.5) / segmentCount;
+      const correlations = calculateAutocorrelation(powerSpectrum, fft);
       tempogram.push(CANDIDATE_PERIODS.map((period) => scorePeriod(correlations, period)));
     } else {
       tempogram.push(new Float32Array(CANDIDATE_PERIODS.length));
