@@ -10,7 +10,7 @@ const MAX_SAMPLE_M = 5;
  * a phone reports cannot do that: it can be missing, or large for a track that is offset but smooth.
  */
 export interface NoiseEstimate {
-  /** About 0.05 in good reception and 1 in poor. */
+  /** Near 0 in good reception, and about 1 in poor. */
   noiseM: number;
   /** The number of fixes in the average. */
   fixCount: number;

@@ -21,12 +21,12 @@ import {
 // Smoothing grows with the measured noise, so that good reception keeps its corners and quick pace.
 /** Standard deviation of a fix in the Kalman filter. */
 const BASE_POSITION_ERROR_M = 1;
-const POSITION_ERROR_PER_NOISE_M = 5;
+const POSITION_ERROR_PER_NOISE_M = 6;
 /** Length of the chords that the odometer sums. */
 const BASE_CHORD_M = 8;
 const CHORD_PER_NOISE_M = 15;
 /** Sideways error between the two ends of a chord. */
-const CHORD_ERROR_PER_NOISE_M = 2;
+const CHORD_ERROR_PER_NOISE_M = 2.5;
 /** Time constant of the low-pass filter on speed. */
 const BASE_SPEED_SMOOTHING_S = 2.5;
 const SPEED_SMOOTHING_S_PER_NOISE_M = 2;
