@@ -13,6 +13,7 @@ import { formatBpm } from '../utils/formatting';
 import { AppText } from './base/AppText';
 import { IconButton } from './base/IconButton';
 import { layout } from './base/layout';
+import { MainReadout } from './base/MainReadout';
 import { RangeSlider } from './base/RangeSlider';
 
 const PULSE_SCALE = 1.06;
@@ -46,9 +47,7 @@ export function BpmSlider({ isDisabled = false }: { isDisabled?: boolean }): Rea
           style={layout.fill}
         >
           <Animated.View style={readoutStyle}>
-            <AppText variant="readout" isCentered allowFontScaling={false}>
-              {targetBpm}
-            </AppText>
+            <MainReadout text={String(targetBpm)} />
           </Animated.View>
           <AppText variant="label" color="secondaryText" isCentered maxFontSizeMultiplier={1.4}>
             {t('target.slider')}

@@ -16,7 +16,10 @@ export function PermissionBanner({ name }: { name: PermissionName }): ReactEleme
   };
   const openSettings: BannerAction = {
     label: t('permissions.openSettings'),
-    onPress: () => void permissions.openSystemSettings(),
+    onPress: () =>
+      void (status === 'services off'
+        ? permissions.openLocationSettings()
+        : permissions.openSystemSettings()),
   };
 
   switch (status) {

@@ -4,7 +4,10 @@ import type { SongBpm } from '../domain/songBpm';
 import { createSeededRandom } from './seededRandom';
 
 const MS_PER_DAY = 86_400_000;
-const WORDS = 'after alone café cold corazón dancing déjà electric every fire forever golden größer heart highway light lonely midnight morning niño ocean paper river running shadow silver summer thunder tonight wild'.split(' ');
+const WORDS =
+  'after alone café cold corazón dancing déjà electric every fire forever golden größer heart highway light lonely midnight morning niño ocean paper river running shadow silver summer thunder tonight wild'.split(
+    ' ',
+  );
 
 const roundTo = (value: number, digitCount: number): number => Number(value.toFixed(digitCount));
 

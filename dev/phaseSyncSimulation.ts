@@ -24,7 +24,8 @@ export interface SimulationResult {
  * 50-300 ms late, reports its position with jitter, and runs on a slightly wrong clock.
  */
 export async function simulatePhaseSync(getRandom: () => number): Promise<SimulationResult> {
-  const getRandomBetween = (minimum: number, maximum: number): number => minimum + getRandom() * (maximum - minimum);
+  const getRandomBetween = (minimum: number, maximum: number): number =>
+    minimum + getRandom() * (maximum - minimum);
   // Both errors act in the same direction, which is the worst case.
   const errorSign = getRandom() < 0.5 ? -1 : 1;
   const detectedBpm = getRandomBetween(150, 168);
@@ -43,7 +44,8 @@ export async function simulatePhaseSync(getRandom: () => number): Promise<Simula
     }
 
     override setRate(rate: number): void {
-      if (clock.getMonotonicMs() >= LOCK_DEADLINE_MS) rateChangeTimesMs.push(clock.getMonotonicMs());
+      if (clock.getMonotonicMs() >= LOCK_DEADLINE_MS)
+        rateChangeTimesMs.push(clock.getMonotonicMs());
       super.setRate(rate);
     }
 
@@ -71,6 +73,8 @@ export async function simulatePhaseSync(getRandom: () => number): Promise<Simula
     errorsMs.push((Math.abs(errorBeats - Math.round(errorBeats)) * 60_000) / targetBpm);
     clock.advance(TICK_INTERVAL_MS);
   }
-  const changeCounts = rateChangeTimesMs.map((startMs) => rateChangeTimesMs.filter((t) => t >= startMs && t < startMs + 60_000).length);
+  const changeCounts = rateChangeTimesMs.map(
+    (startMs) => rateChangeTimesMs.filter((t) => t >= startMs && t < startMs + 60_000).length,
+  );
   return { errorsMs, maxRateChangesPerMinute: Math.max(0, ...changeCounts) };
 }

@@ -2,6 +2,7 @@
 export interface PickedFile {
   name: string;
   uri: string;
+  /** 0 also when the provider reports no size. */
   sizeBytes: number;
 }
 

@@ -24,8 +24,7 @@ export function isImportedTrackId(trackId: string): boolean {
 }
 
 /** Returns the reason to reject a file without reading it, or null if there is none. */
-export function checkAudioFile(name: string, sizeBytes: number): ImportFailureReason | null {
-  if (sizeBytes === 0) return 'empty';
+export function checkAudioFileName(name: string): ImportFailureReason | null {
   if (PROTECTED_EXTENSION_PATTERN.test(name)) return 'protected';
   return AUDIO_EXTENSION_PATTERN.test(name) ? null : 'unsupported';
 }

@@ -12,7 +12,10 @@ export interface SystemPermissions {
   requestLocationPermission: () => Promise<LocationPermission>;
   getMotionPermission: () => Promise<PermissionStatus>;
   requestMotionPermission: () => Promise<PermissionStatus>;
+  /** Opens the app's own page. */
   openSystemSettings: () => Promise<void>;
+  /** Opens the page with the switch for location services, where the platform allows it. */
+  openLocationSettings: () => Promise<void>;
   /** Emits when the app returns to the foreground. */
   onForeground: Subscribe;
 }

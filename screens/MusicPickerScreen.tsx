@@ -40,7 +40,7 @@ export function MusicPickerScreen({ navigation }: ScreenProps<'MusicPicker'>): R
   }
 
   const importButton = (
-    <IconButton icon="add" label={t('picker.importFiles')} hasOutline onPress={importFiles} />
+    <IconButton icon="add-circle-outline" label={t('picker.importFiles')} onPress={importFiles} />
   );
 
   if (entries.length === 0) {

@@ -1,7 +1,7 @@
 import type { Adapters } from '../domain/adapters';
 import type { PickedFile } from '../domain/files';
 import {
-  checkAudioFile,
+  checkAudioFileName,
   createImportedTrack,
   type ImportFailureReason,
 } from '../domain/importedTrack';
@@ -36,11 +36,11 @@ export function createFileImport({ adapters, notices, storage }: Dependencies): 
   let isCancelled = false;
 
   async function importFile(file: PickedFile): Promise<ImportOutcome> {
-    const rejectionReason = checkAudioFile(file.name, file.sizeBytes);
+    const rejectionReason = checkAudioFileName(file.name);
     if (rejectionReason) return rejectionReason;
     const info = await fileStore.readAudioInfo(file).catch(() => null);
     if (info?.isProtected) return 'protected';
-    if (!info || !(info.durationS > 0)) return 'corrupt';
+    if (!info || !(info.durationS > 0)) return file.sizeBytes === 0 ? 'empty' : 'corrupt';
 
     const track = createImportedTrack(file.name, info);
     if (storage.importedTracks.get().has(track.id)) return 'duplicate';

@@ -15,7 +15,7 @@ export type Notice =
   | { type: 'bpmsImported'; count: number }
   | { type: 'runDeleted'; undo: () => void }
   | { type: 'queueFailed' | 'previewFailed' | 'playlistFailed' }
-  | { type: 'locationFailed' | 'fileFailed' | 'eraseFailed' };
+  | { type: 'locationFailed' | 'speechFailed' | 'fileFailed' | 'eraseFailed' };
 
 /** Messages for the runner, oldest first. */
 export interface Notices extends Observable<readonly Notice[]> {

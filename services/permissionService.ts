@@ -17,6 +17,7 @@ export interface PermissionService extends Observable<PermissionState> {
   refreshAllPermissions: () => Promise<void>;
   requestPermission: (name: PermissionName) => Promise<void>;
   openSystemSettings: () => Promise<void>;
+  openLocationSettings: () => Promise<void>;
 }
 
 type PermissionQueries = { [Name in PermissionName]: () => Promise<PermissionState[Name]> };
@@ -53,5 +54,6 @@ export function createPermissionService({ catalog, permissions }: Adapters): Per
     },
     requestPermission: (name) => runQuery(requests, name),
     openSystemSettings: () => permissions.openSystemSettings(),
+    openLocationSettings: () => permissions.openLocationSettings(),
   };
 }

@@ -106,10 +106,11 @@ export function createQueuePlayer({ adapters, getTrack, isShuffleOn }: Dependenc
   }
 
   function handlePlayerEvent(event: TrackPlayerEvent): void {
+    if (event === 'paused' || event === 'resumed') return systemControls.emit(event);
+    // During a load, an end or a failure belongs to the previous track.
     if (attempt?.status === 'loading') return;
     if (event === 'ended') skipToNext();
-    else if (event === 'failed') handleFailure();
-    else systemControls.emit(event);
+    else handleFailure();
   }
 
   function getPositionS(): number | null {
@@ -145,8 +146,8 @@ export function createQueuePlayer({ adapters, getTrack, isShuffleOn }: Dependenc
     },
     pause() {
       shouldPlay = false;
-      if (!attempt || attempt.status === 'loading') return;
-      attempt.status = 'paused';
+      if (!attempt) return;
+      if (attempt.status !== 'loading') attempt.status = 'paused';
       player.pause();
     },
     resume() {

@@ -2,6 +2,7 @@ import type { i18n } from 'i18next';
 import type { Adapters } from '../domain/adapters';
 import type { Unsubscribe } from '../domain/emitter';
 import type { Ducker } from './ducker';
+import type { Notices } from './notices';
 import type { PlaybackController } from './playbackController';
 
 /** Speech engines can fail without reporting it. No callout takes this long to speak. */
@@ -24,16 +25,24 @@ interface Utterance {
 interface Dependencies {
   adapters: Adapters;
   ducker: Ducker;
+  notices: Notices;
   playback: PlaybackController;
   localization: i18n;
 }
 
 export function createVoiceCoach(dependencies: Dependencies): VoiceCoach {
-  const { ducker, localization, playback } = dependencies;
+  const { ducker, localization, notices, playback } = dependencies;
   const { clock, speechEngine } = dependencies.adapters;
   /** The first utterance is the one being spoken. */
   const utterances: Utterance[] = [];
   let cancelTimeout: Unsubscribe | null = null;
+  let hasReportedFailure = false;
+
+  /** The usual cause, a missing voice, makes every callout fail, so it is reported once. */
+  function reportFailure(): void {
+    if (!hasReportedFailure) notices.showNotice({ type: 'speechFailed' });
+    hasReportedFailure = true;
+  }
 
   function startUtterance(utterance: Utterance): void {
     const deadlineMs = clock.getMonotonicMs() + SPEECH_TIMEOUT_MS;
@@ -43,7 +52,10 @@ export function createVoiceCoach(dependencies: Dependencies): VoiceCoach {
       speechEngine.stop();
       handleEnd();
     });
-    speechEngine.speak(utterance.text, localization.language).then(handleEnd, handleEnd);
+    void speechEngine
+      .speak(utterance.text, localization.language)
+      .catch(reportFailure)
+      .finally(handleEnd);
   }
 
   function finishUtterance(utterance: Utterance): void {

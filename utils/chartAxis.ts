@@ -1,7 +1,7 @@
-/** The number of intervals into which chart-kit divides a value axis. */
+/** An axis spans a multiple of this many steps, so that small differences are not magnified. */
 const INTERVAL_COUNT = 4;
 
-/** Returns an axis range that contains `values` and whose ticks are multiples of `tickStep`. */
+/** Returns an axis range that contains `values` and whose ends are multiples of `tickStep`. */
 export function calculateAxisRange(values: readonly number[], tickStep: number): [number, number] {
   const lowestStep = Math.floor(Math.min(...values) / tickStep);
   const usedStepCount = Math.ceil(Math.max(...values) / tickStep) - lowestStep;
@@ -11,4 +11,4 @@ export function calculateAxisRange(values: readonly number[], tickStep: number):
 }
 
 export const CADENCE_TICK_STEP_SPM = 5;
-export const PACE_TICK_STEP_S = 15;
+export const PACE_TICK_STEP_S = 20;

@@ -28,6 +28,7 @@ export function formatNotice(notice: Notice, t: TFunction): string {
     case 'previewFailed':
     case 'queueFailed':
     case 'runDeleted':
+    case 'speechFailed':
       return t(`notice.${notice.type}`);
   }
 }

@@ -5,14 +5,15 @@ import type { AudioSession, AudioSessionEvent, LockScreenInfo } from '../../doma
 import type { Clock } from '../../domain/clock';
 import { createEmitter, type Unsubscribe } from '../../domain/emitter';
 import { createAndroidSession } from './androidSession';
-import { ignoreRejection } from './ignoreRejection';
+import { ignoreRejection } from '../ignoreRejection';
 import { createIosSession } from './iosSession';
 import { createLockScreenControls } from './lockScreenControls';
 
 type Operation = () => Promise<void> | void;
 
 export function createAudioSession(context: AudioContext, clock: Clock): AudioSession {
-  const platformSession = Platform.OS === 'ios' ? createIosSession() : createAndroidSession(clock);
+  const platformSession =
+    Platform.OS === 'ios' ? createIosSession(clock) : createAndroidSession(clock);
   const lockScreen = createLockScreenControls();
   const events = createEmitter<AudioSessionEvent>();
   let isOpen = false;

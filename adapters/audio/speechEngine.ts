@@ -2,7 +2,7 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import type { SpeechEngine } from '../../domain/audio';
-import { ignoreRejection } from './ignoreRejection';
+import { ignoreRejection } from '../ignoreRejection';
 
 /** expo-speech omits Android's network flag, so the voice identifier is the only indication. */
 const NETWORK_VOICE_PATTERN = /network/i;

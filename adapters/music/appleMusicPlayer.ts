@@ -2,7 +2,7 @@ import type { Clock } from '../../domain/clock';
 import { createEmitter, type Unsubscribe } from '../../domain/emitter';
 import type { TrackPlayer, TrackPlayerEvent } from '../../domain/music';
 import type { AppleMusicModule, PlayerState } from '../../modules/apple-music/appleMusicModule';
-import { ignoreRejection } from '../audio/ignoreRejection';
+import { ignoreRejection } from '../ignoreRejection';
 import { createPlayStateTracker } from './playStateTracker';
 
 /** A track ends this early, so its repeat in the native queue is not heard: one tick at rate 2. */

@@ -2,7 +2,7 @@ import type { BleError, BleManager, Device, ScanMode } from 'react-native-ble-pl
 
 import type { Unsubscribe } from '../../domain/emitter';
 import { RSC_SERVICE_UUID } from '../../domain/rscMeasurement';
-import { ignoreRejection } from '../audio/ignoreRejection';
+import { ignoreRejection } from '../ignoreRejection';
 
 /** Scans for devices that advertise the Running Speed and Cadence service. */
 export type StartRscScan = (

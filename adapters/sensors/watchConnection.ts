@@ -10,7 +10,7 @@ import {
   RSC_SERVICE_UUID,
 } from '../../domain/rscMeasurement';
 import type { SensorSample } from '../../domain/sensors';
-import { ignoreRejection } from '../audio/ignoreRejection';
+import { ignoreRejection } from '../ignoreRejection';
 import { hasConnectPermission } from './bluetoothPermission';
 import type { StartRscScan } from './rscScanner';
 

@@ -3,7 +3,7 @@ import { type BleError, BleErrorCode, type Device, ScanMode, State } from 'react
 import type { Unsubscribe } from '../../domain/emitter';
 import { RSC_SERVICE_UUID } from '../../domain/rscMeasurement';
 import type { WatchDevice, WatchScanError } from '../../domain/sensors';
-import { ignoreRejection } from '../audio/ignoreRejection';
+import { ignoreRejection } from '../ignoreRejection';
 import type { WatchDependencies } from './watchConnection';
 
 /** `Unknown` and `Resetting` are transient and are not errors. */

@@ -1,6 +1,6 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 
-import { ignoreRejection } from '../audio/ignoreRejection';
+import { ignoreRejection } from '../ignoreRejection';
 
 /** Keeps the splash screen visible until `hideSplashScreen`. Call it before the first render. */
 export function retainSplashScreen(): void {

@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 
 import type { SystemAdapter } from '../../domain/adapters';
-import { ignoreRejection } from '../audio/ignoreRejection';
+import { ignoreRejection } from '../ignoreRejection';
 
 const KEEP_AWAKE_TAG = 'workout';
 

@@ -18,6 +18,10 @@ export function createSystemPermissions(): SystemPermissions {
     getMotionPermission: async () => (await Pedometer.getPermissionsAsync()).status,
     requestMotionPermission: async () => (await Pedometer.requestPermissionsAsync()).status,
     openSystemSettings: () => Linking.openSettings(),
+    openLocationSettings: () =>
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : Linking.openSettings(),
     onForeground: subscribeToForeground,
   };
 }

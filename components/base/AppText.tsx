@@ -42,6 +42,13 @@ const textStyles = StyleSheet.create({
     letterSpacing: -2,
     fontVariant: ['tabular-nums'],
   },
+  largeReadout: {
+    fontFamily: bold,
+    fontSize: 94,
+    lineHeight: 102,
+    letterSpacing: -3,
+    fontVariant: ['tabular-nums'],
+  },
   unit: { fontFamily: regular, fontSize: 24 },
   statistic: { fontFamily: bold, fontSize: 24, fontVariant: ['tabular-nums'] },
   heading: { fontFamily: bold, fontSize: 18 },

@@ -5,6 +5,8 @@ import { AppText } from './AppText';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
 
+const MAX_ROW_LENGTH = 4;
+
 interface SegmentedControlProps<Value> {
   label: string;
   isLabelHidden?: boolean;
@@ -35,6 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option)}
             style={[
               styles.segment,
+              options.length > MAX_ROW_LENGTH && styles.gridSegment,
               option === value
                 ? { backgroundColor: primary, borderColor: primary }
                 : { borderColor: outline },
@@ -51,6 +54,7 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
+  gridSegment: { minWidth: '30%' },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   segment: {
     flexGrow: 1,

@@ -23,7 +23,7 @@ interface ChartProps {
   points: ChartPoint[];
   color: ColorRole;
   formatValue: (value: number) => string;
-  /** A line's axis ticks are multiples of `tickStep`. Without it, the chart has bars from zero. */
+  /** A line's axis ends at multiples of `tickStep`. Without it, the chart has bars from zero. */
   tickStep?: number;
 }
 
@@ -105,7 +105,11 @@ export function ChartCard({
           {caption}
         </AppText>
       </View>
-      <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        testID="chart"
+        style={styles.chart}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
         {width > 0 && <Chart {...chartProps} width={width} />}
       </View>
     </Card>

@@ -85,14 +85,15 @@ export function MetronomeSettings(): ReactElement {
       <View>
         <SliderRow
           label={t('settings.metronome.timing')}
-          value={offsetMs}
+          // The slider treats a value of 0 as unset, so 0 must not lie inside its range.
+          value={offsetMs + MAX_CLICK_OFFSET_MS}
           valueText={t('units.millisecondsValue', {
             value: offsetMs > 0 ? `+${offsetMs}` : offsetMs,
           })}
-          minimum={-MAX_CLICK_OFFSET_MS}
-          maximum={MAX_CLICK_OFFSET_MS}
+          minimum={0}
+          maximum={2 * MAX_CLICK_OFFSET_MS}
           step={5}
-          onChange={setOffsetMs}
+          onChange={(value) => setOffsetMs(value - MAX_CLICK_OFFSET_MS)}
         />
         <AppText variant="caption" color="secondaryText">
           {t('settings.metronome.timingHint')}

@@ -1,7 +1,7 @@
 // Each readout selects its value at display precision, so it renders only when its text changes.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWorkoutSelection } from '../../context/useStore';
 import { getCadenceStatus } from '../../domain/cadence';
 import {
@@ -13,10 +13,8 @@ import {
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { layout } from '../base/layout';
+import { MainReadout } from '../base/MainReadout';
 import { Statistic } from '../base/Statistic';
-
-/** From this window height on, there is room for a larger pace. */
-const TALL_SCREEN_HEIGHT = 780;
 
 const CADENCE_ICONS = { on: 'checkmark-circle', under: 'arrow-down', over: 'arrow-up' } as const;
 
@@ -34,19 +32,11 @@ export function ElapsedTimeReadout(): ReactElement {
 
 export function CurrentPaceReadout(): ReactElement {
   const { t } = useTranslation();
-  const isTall = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
   const isPaused = useWorkoutSelection(({ state }) => state === 'paused');
   const text = formatPace(useWorkoutSelection((workout) => roundValue(workout.currentPaceSPerKm)));
   return (
     <View accessible aria-label={`${t('workout.currentPace')}: ${text} ${t('units.minPerKm')}`}>
-      <AppText
-        variant="readout"
-        isCentered
-        allowFontScaling={false}
-        style={isTall && styles.largePace}
-      >
-        {text}
-      </AppText>
+      <MainReadout text={text} />
       <AppText variant="unit" color={isPaused ? 'errorText' : 'secondaryText'} isCentered>
         {isPaused ? t('workout.paused') : t('units.minPerKm')}
       </AppText>
@@ -103,7 +93,6 @@ export function CadenceReadout(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  largePace: { fontSize: 104, lineHeight: 112, letterSpacing: -4 },
   distance: { flex: 1.15 },
   cadenceStatus: {
     flexDirection: 'row',

@@ -21,7 +21,7 @@ export class FakePermissions implements SystemPermissions {
   /** What the runner answers to each system prompt. */
   answers = ALL_GRANTED;
   readonly requestedNames: PermissionName[] = [];
-  settingsOpenCount = 0;
+  readonly openedSettingsPages: ('app' | 'location')[] = [];
   private readonly foregroundEvents = createEmitter();
   readonly onForeground = this.foregroundEvents.subscribe;
 
@@ -31,7 +31,12 @@ export class FakePermissions implements SystemPermissions {
   requestMotionPermission = (): Promise<PermissionStatus> => this.requestStatus('motion');
 
   openSystemSettings(): Promise<void> {
-    this.settingsOpenCount += 1;
+    this.openedSettingsPages.push('app');
+    return Promise.resolve();
+  }
+
+  openLocationSettings(): Promise<void> {
+    this.openedSettingsPages.push('location');
     return Promise.resolve();
   }
 

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createSessionFixture, TRACK_INFO } from './createSessionFixture';
+import { advanceClock } from '../../support/advanceClock';
 
 const MODE_NORMAL = 0;
 const MODE_RINGTONE = 1;
@@ -14,7 +15,7 @@ let session;
 
 async function changeState(state) {
   Object.assign(fixture.androidState, state);
-  await fixture.clock.advanceTime();
+  await advanceClock(fixture.clock);
 }
 
 beforeEach(() => {

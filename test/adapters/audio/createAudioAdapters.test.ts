@@ -1,7 +1,7 @@
 import { AudioContext } from 'react-native-audio-api';
 
 import { createAudioAdapters } from '../../../adapters/audio/createAudioAdapters';
-import { createManualClock } from './createManualClock';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
 
 // These mocks have no method that starts or configures audio, so any such call throws.
 jest.mock('expo', () => ({ requireNativeModule: () => ({}) }));
@@ -10,12 +10,12 @@ jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [] }));
 jest.mock('react-native-audio-api', () => ({ AudioContext: jest.fn((options) => options) }));
 
 test('creates one 48 kHz context and starts nothing', () => {
-  const clock = createManualClock();
+  const clock = new FakeClock();
 
   const { clickEngine } = createAudioAdapters(clock);
   clickEngine.setVolume(0.8);
   clickEngine.setSound('beep');
 
   expect(AudioContext.mock.calls).toEqual([[{ sampleRate: 48_000 }]]);
-  expect(clock.getListenerCount()).toBe(0);
+  expect(clock.ticks.getListenerCount()).toBe(0);
 });

@@ -3,8 +3,8 @@ import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-api';
 
 import { createAudioSession } from '../../../adapters/audio/audioSession';
-import { createManualClock } from './createManualClock';
-import { flushPromises } from './flushPromises';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
+import { flushPromises } from '../../support/flushPromises';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(), setIsAudioActiveAsync: jest.fn() }));
@@ -45,7 +45,7 @@ export function createSessionFixture() {
     addListener,
   });
 
-  const clock = createManualClock();
+  const clock = new FakeClock();
   const context = { resume: mockCall('resume'), suspend: mockCall('suspend') };
   const session = createAudioSession(context, clock);
   const events = [];
@@ -57,7 +57,7 @@ export function createSessionFixture() {
     clock,
     events,
     androidState,
-    getListenerCount: () => subscriptions.size + clock.getListenerCount(),
+    getListenerCount: () => subscriptions.size + clock.ticks.getListenerCount(),
     emitNativeEvent(eventName, payload = {}) {
       for (const subscription of subscriptions) {
         if (subscription.eventName === eventName) subscription.listener(payload);

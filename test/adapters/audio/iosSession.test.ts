@@ -102,6 +102,21 @@ test.each([
   expect(events).toEqual(expectedEvents);
 });
 
+test.each([
+  [0, 'interruptionEnded'],
+  [5000, 'headphonesConnected'],
+])('a disconnection %d ms into an interruption ends with %s', async (delayMs, expectedEvent) => {
+  const { session, clock, emitNativeEvent, events } = createSessionFixture();
+  await session.activate('files');
+
+  emitNativeEvent('interruption', { type: 'began' });
+  clock.advance(delayMs);
+  emitNativeEvent('routeChange', { reason: 'OldDeviceUnavailable' });
+  emitNativeEvent('routeChange', { reason: 'NewDeviceAvailable' });
+
+  expect(events.at(-1)).toBe(expectedEvent);
+});
+
 test('stops rendering before it deactivates, and leaves a mixing category', async () => {
   const { session, recordCalls } = createSessionFixture();
   await session.activate('files');

@@ -2,7 +2,7 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import { createSpeechEngine } from '../../../adapters/audio/speechEngine';
-import { flushPromises } from './flushPromises';
+import { flushPromises } from '../../support/flushPromises';
 
 jest.mock('expo-speech', () => ({
   speak: jest.fn(),

@@ -1,5 +1,6 @@
 import { createAppleMusicCatalog } from '../../../adapters/music/appleMusicCatalog';
-import { createManualClock } from '../audio/createManualClock';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
+import { advanceClock } from '../../support/advanceClock';
 
 const LIBRARY_SONG = { id: 'i.1', title: 'Tempo', artist: 'Ada', durationS: 200 };
 const PLAYLIST_SONG = { id: 'i.2', title: 'Stride', artist: 'Bo' };
@@ -21,7 +22,7 @@ beforeEach(() => {
     listPlaylists: async () => [{ id: 'p.1', title: 'Long run' }],
     listPlaylistSongs: jest.fn(async () => [PLAYLIST_SONG, LIBRARY_SONG]),
   };
-  clock = createManualClock();
+  clock = new FakeClock();
   catalog = createAppleMusicCatalog(appleMusic, clock);
 });
 
@@ -42,17 +43,17 @@ describe('permission', () => {
     appleMusic.canPlayCatalogContent = checkSubscription;
 
     expect(await catalog.requestPermission()).toBe(expectedPermission);
-    expect(clock.getListenerCount()).toBe(0);
+    expect(clock.ticks.getListenerCount()).toBe(0);
   });
 
   test('is granted after 1 s when the check never answers', async () => {
     appleMusic.canPlayCatalogContent = neverSettle;
 
     const permission = catalog.getPermission();
-    await clock.advanceTime(1000);
+    await advanceClock(clock, 1000);
 
     expect(await permission).toBe('granted');
-    expect(clock.getListenerCount()).toBe(0);
+    expect(clock.ticks.getListenerCount()).toBe(0);
   });
 
   test('keeps the last answer when a later check fails', async () => {
@@ -79,7 +80,7 @@ test.each([
   appleMusic.listPlaylistSongs = listPlaylistSongs;
 
   const tracks = catalog.listTracks();
-  await clock.advanceTime(5000);
+  await advanceClock(clock, 5000);
 
   expect(await tracks).toMatchObject([{ id: 'i.1' }]);
 });

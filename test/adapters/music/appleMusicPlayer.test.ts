@@ -1,5 +1,6 @@
 import { createAppleMusicPlayer } from '../../../adapters/music/appleMusicPlayer';
-import { createManualClock } from '../audio/createManualClock';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
+import { advanceClock } from '../../support/advanceClock';
 
 const TRACK = { id: 'i.1', durationS: 200, uri: null };
 const PLAYING_STATE = { status: 'playing', positionS: 1, entryIndex: 0 };
@@ -11,7 +12,7 @@ let events;
 
 async function reportState(state, durationMs = 250) {
   appleMusic.getPlayerState.mockResolvedValue({ ...PLAYING_STATE, ...state });
-  await clock.advanceTime(durationMs);
+  await advanceClock(clock, durationMs);
 }
 
 async function startTrack(firstState = {}) {
@@ -32,7 +33,7 @@ beforeEach(() => {
   for (const name of ['loadSong', 'play', 'pause', 'stop', 'setRate', 'getPlayerState']) {
     appleMusic[name] = jest.fn(async () => {});
   }
-  clock = createManualClock();
+  clock = new FakeClock();
   player = createAppleMusicPlayer(appleMusic, clock);
   events = [];
   player.onEvent((event) => events.push(event));
@@ -137,23 +138,23 @@ test("does not take the previous track's position for the end of this one", asyn
 test('fails a track that has not started 10 s after play', async () => {
   await startTrack({ status: 'paused' });
 
-  await clock.advanceTime(9500);
+  await advanceClock(clock, 9500);
   expect(events).toEqual([]);
 
-  await clock.advanceTime(250);
+  await advanceClock(clock, 250);
   expect(events).toEqual(['failed']);
 });
 
 test('stop ends polling and drops a state that was already requested', async () => {
   await startTrack();
   const resolveState = deferNextCall(appleMusic.getPlayerState);
-  await clock.advanceTime();
+  await advanceClock(clock);
 
   player.stop();
   resolveState({ ...PLAYING_STATE, entryIndex: 1 });
-  await clock.advanceTime();
+  await advanceClock(clock);
 
   expect(appleMusic.stop).toHaveBeenCalledTimes(1);
-  expect(clock.getListenerCount()).toBe(0);
+  expect(clock.ticks.getListenerCount()).toBe(0);
   expect(events).toEqual([]);
 });

@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 
 import { createLocationSource } from '../../../adapters/sensors/locationSource';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
-import { flushPromises } from '../audio/flushPromises';
-import { advanceClock } from './advanceClock';
+import { flushPromises } from '../../support/flushPromises';
+import { advanceClock } from '../../support/advanceClock';
 import { deferNextCall } from './deferNextCall';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

@@ -2,7 +2,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
 import { createEmitter } from '../../../domain/emitter';
-import { flushPromises } from '../audio/flushPromises';
+import { flushPromises } from '../../support/flushPromises';
 
 export const EXPECTED_SERVICE_UUID = '00001814-0000-1000-8000-00805f9b34fb';
 

@@ -5,7 +5,7 @@ import { createPedometerSource } from '../../../adapters/sensors/pedometerSource
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { createEmitter } from '../../../domain/emitter';
 import { loadStepCounterModule } from '../../../modules/step-counter/stepCounterModule';
-import { advanceClock } from './advanceClock';
+import { advanceClock } from '../../support/advanceClock';
 import { deferNextCall } from './deferNextCall';
 
 jest.mock('expo-sensors', () => ({ Pedometer: { getStepCountAsync: jest.fn() } }));

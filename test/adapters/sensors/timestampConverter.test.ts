@@ -1,6 +1,6 @@
 import { createTimestampConverter } from '../../../adapters/sensors/timestampConverter';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
-import { advanceClock } from './advanceClock';
+import { advanceClock } from '../../support/advanceClock';
 
 const HOUR_MS = 3_600_000;
 

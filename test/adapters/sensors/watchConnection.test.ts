@@ -3,8 +3,8 @@ import { BleErrorCode, ScanMode } from 'react-native-ble-plx';
 
 import { createWatchClient } from '../../../adapters/sensors/watchClient';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
-import { flushPromises } from '../audio/flushPromises';
-import { advanceClock } from './advanceClock';
+import { flushPromises } from '../../support/flushPromises';
+import { advanceClock } from '../../support/advanceClock';
 import { deferNextCall } from './deferNextCall';
 import { EXPECTED_SERVICE_UUID, mockAndroidPermissions, mockBluetooth } from './mockBluetooth';
 

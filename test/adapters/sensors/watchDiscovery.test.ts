@@ -3,7 +3,7 @@ import { BleErrorCode, BleManager, ScanMode } from 'react-native-ble-plx';
 
 import { createWatchClient } from '../../../adapters/sensors/watchClient';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
-import { flushPromises } from '../audio/flushPromises';
+import { flushPromises } from '../../support/flushPromises';
 import { EXPECTED_SERVICE_UUID, mockAndroidPermissions, mockBluetooth } from './mockBluetooth';
 
 jest.mock('react-native-ble-plx', () => ({

@@ -61,6 +61,15 @@ test('opens the system settings of the app', async () => {
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
+test('opens the page with the location switch on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await permissions.openLocationSettings();
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
+  platform.restore();
+});
+
 describe('onForeground', () => {
   const listener = jest.fn();
   let events;

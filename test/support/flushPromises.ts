@@ -1,4 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
 
-/** Resolves after every promise callback that is ready to run has run. */
+/** Lets every pending promise settle. Jest's fake timers do not affect it. */
 export const flushPromises = () => setImmediate();
