@@ -1,3 +1,5 @@
+const GESTURE_HANDLER = 'react-native-gesture-handler';
+
 const createNodeProject = (displayName, directories) => ({
   displayName,
   testEnvironment: 'node',
@@ -7,6 +9,12 @@ const createNodeProject = (displayName, directories) => ({
 const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // The Babel plugin finds the gesture worklets only in the package's source, which Metro uses too.
+  moduleNameMapper: {
+    [`^${GESTURE_HANDLER}$`]: `${GESTURE_HANDLER}/src`,
+    [`^${GESTURE_HANDLER}/jest-utils$`]: `${GESTURE_HANDLER}/src/jestUtils`,
+    [`^${GESTURE_HANDLER}/(ReanimatedSwipeable)$`]: `${GESTURE_HANDLER}/src/components/$1`,
+  },
   testMatch: ['<rootDir>/test/{acceptance,adapters,screens}/**/*.test.{ts,tsx}'],
 });
 
