@@ -1,17 +1,17 @@
 import { Platform } from 'react-native';
-import type { AudioContext } from 'react-native-audio-api';
 
 import type { AudioSession, AudioSessionEvent, LockScreenInfo } from '../../domain/audio';
 import type { Clock } from '../../domain/clock';
 import { createEmitter, type Unsubscribe } from '../../domain/emitter';
-import { createAndroidSession } from './androidSession';
 import { ignoreRejection } from '../ignoreRejection';
+import { createAndroidSession } from './androidSession';
+import type { AudioOutput } from './audioOutput';
 import { createIosSession } from './iosSession';
 import { createLockScreenControls } from './lockScreenControls';
 
 type Operation = () => Promise<void> | void;
 
-export function createAudioSession(context: AudioContext, clock: Clock): AudioSession {
+export function createAudioSession(output: AudioOutput, clock: Clock): AudioSession {
   const platformSession =
     Platform.OS === 'ios' ? createIosSession(clock) : createAndroidSession(clock);
   const lockScreen = createLockScreenControls();
@@ -49,7 +49,7 @@ export function createAudioSession(context: AudioContext, clock: Clock): AudioSe
       }
       const activation = enqueueOperation(async () => {
         await platformSession.activate(mode);
-        await context.resume();
+        await output.open();
       });
       updateLockScreen();
       return activation;
@@ -58,7 +58,7 @@ export function createAudioSession(context: AudioContext, clock: Clock): AudioSe
       lockScreenInfo = null;
       updateLockScreen();
       // iOS reports an error when a session that is still rendering is deactivated.
-      enqueueIfOpen(() => context.suspend());
+      enqueueIfOpen(() => output.close());
       enqueueIfOpen(() => platformSession.deactivate());
       unsubscribes.forEach((unsubscribe) => unsubscribe());
       unsubscribes = [];

@@ -31,7 +31,7 @@ describe('audio focus', () => {
   ])('in %s mode is %s', async (mode, expectedFocus) => {
     const calls = await fixture.recordCalls(() => session.activate(mode));
 
-    expect(calls.slice(-2)).toEqual([['observeAudioInterruptions', expectedFocus], ['resume']]);
+    expect(calls.slice(-2)).toEqual([['observeAudioInterruptions', expectedFocus], ['open']]);
   });
 
   test.each([
@@ -164,7 +164,7 @@ describe('the notification', () => {
 
     expect(await fixture.recordCalls(session.release)).toEqual([
       ['hide'],
-      ['suspend'],
+      ['close'],
       ['observeAudioInterruptions', false],
     ]);
   });

@@ -32,8 +32,8 @@ test('configures expo-audio once, before the first activation that plays music',
 });
 
 test('rejects when the context cannot render, and can be activated afterwards', async () => {
-  const { session, context } = createSessionFixture();
-  context.resume.mockRejectedValueOnce(new Error('Failed to resume audio context.'));
+  const { session, output } = createSessionFixture();
+  output.open.mockRejectedValueOnce(new Error('Failed to resume audio context.'));
 
   await expect(session.activate('files')).rejects.toThrow('Failed to resume');
   await expect(session.activate('files')).resolves.toBeUndefined();
@@ -48,8 +48,8 @@ test('completes a release before the activation that follows it', async () => {
     session.activate('files');
   });
 
-  const contextCalls = getNames(calls).filter((name) => ['resume', 'suspend'].includes(name));
-  expect(contextCalls).toEqual(['resume', 'suspend', 'resume']);
+  const outputCalls = getNames(calls).filter((name) => ['open', 'close'].includes(name));
+  expect(outputCalls).toEqual(['open', 'close', 'open']);
 });
 
 test('removes every listener on release, also after repeated activation', async () => {
@@ -62,10 +62,10 @@ test('removes every listener on release, also after repeated activation', async 
   expect(getListenerCount()).toBe(0);
 });
 
-test('gives up the session or focus even if suspending the context fails', async () => {
-  const { session, context, recordCalls } = createSessionFixture();
+test('gives up the session or focus even if closing the output fails', async () => {
+  const { session, output, recordCalls } = createSessionFixture();
   await session.activate('files');
-  context.suspend.mockRejectedValueOnce(new Error('Failed to suspend audio context.'));
+  output.close.mockRejectedValueOnce(new Error('Failed to close audio context.'));
 
   expect(await recordCalls(session.release)).toContainEqual([
     Platform.select({ ios: 'setAudioSessionActivity', android: 'observeAudioInterruptions' }),

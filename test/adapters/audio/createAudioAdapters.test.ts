@@ -7,15 +7,15 @@ import { FakeClock } from '../../../dev/fakes/FakeClock';
 jest.mock('expo', () => ({ requireNativeModule: () => ({}) }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [] }));
-jest.mock('react-native-audio-api', () => ({ AudioContext: jest.fn((options) => options) }));
+jest.mock('react-native-audio-api', () => ({ AudioContext: jest.fn() }));
 
-test('creates one 48 kHz context and starts nothing', () => {
+test('creates no context and starts nothing', () => {
   const clock = new FakeClock();
 
   const { clickEngine } = createAudioAdapters(clock);
   clickEngine.setVolume(0.8);
   clickEngine.setSound('beep');
 
-  expect(AudioContext.mock.calls).toEqual([[{ sampleRate: 48_000 }]]);
+  expect(AudioContext).not.toHaveBeenCalled();
   expect(clock.ticks.getListenerCount()).toBe(0);
 });

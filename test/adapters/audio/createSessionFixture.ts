@@ -46,14 +46,14 @@ export function createSessionFixture() {
   });
 
   const clock = new FakeClock();
-  const context = { resume: mockCall('resume'), suspend: mockCall('suspend') };
-  const session = createAudioSession(context, clock);
+  const output = { open: mockCall('open'), close: mockCall('close') };
+  const session = createAudioSession(output, clock);
   const events = [];
   session.onEvent((event) => events.push(event));
 
   return {
     session,
-    context,
+    output,
     clock,
     events,
     androidState,

@@ -25,7 +25,7 @@ test.each([
     createOptionsCall(expectedOptions),
     ['observeAudioInterruptions', true],
     ['setAudioSessionActivity', true],
-    ['resume'],
+    ['open'],
   ]);
 });
 
@@ -124,7 +124,7 @@ test('stops rendering before it deactivates, and leaves a mixing category', asyn
 
   expect(await recordCalls(session.release)).toEqual([
     ['hide'],
-    ['suspend'],
+    ['close'],
     ['setAudioSessionActivity', false],
     createOptionsCall(['mixWithOthers']),
   ]);
