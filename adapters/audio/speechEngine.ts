@@ -69,6 +69,9 @@ export function createSpeechEngine(): SpeechEngine {
           onStopped: () => resolve(),
           onError: reject,
         });
+        // expo-speech shuts its Android engine down when the activity is destroyed. `speak` then
+        // fails without any callback, whereas listing the voices rejects.
+        if (Platform.OS === 'android') Speech.getAvailableVoicesAsync().catch(reject);
       }),
     stop: () => ignoreRejection(Speech.stop()),
   };

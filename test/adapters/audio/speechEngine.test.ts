@@ -99,6 +99,13 @@ if (Platform.OS === 'android') {
     await expect(createSpeechEngine().speak('1', 'en-US')).rejects.toThrow('No on-device voice');
   });
 
+  test('rejects when the engine has been shut down', async () => {
+    const engine = await createEngine();
+    Speech.getAvailableVoicesAsync.mockRejectedValue(new Error('Unable to get voices'));
+
+    await expect(engine.speak('1', 'en-US')).rejects.toThrow('Unable to get voices');
+  });
+
   test('lists the voices again after finding none', async () => {
     const engine = await createEngine([]);
     Speech.getAvailableVoicesAsync.mockResolvedValue([US_LOCAL]);
