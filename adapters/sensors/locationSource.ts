@@ -71,13 +71,18 @@ function startUpdates({ title, body }: NotificationText): Promise<void> {
     activityType: Location.ActivityType.Fitness,
     timeInterval: 1000,
     distanceInterval: 0,
+    // In the background, a fix is withheld until its timestamp exceeds the last one by this much.
+    // The default, 0, withholds fixes after the system clock is set back. Android has a second
+    // timestamp filter, which no option disables.
+    deferredUpdatesInterval: Number.MIN_SAFE_INTEGER,
     // The native default is true, which ends the updates when the runner stands still.
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: {
       notificationTitle: title,
       notificationBody: body,
-      killServiceOnDestroy: true,
+      // The workout outlives removal from the recent apps, and gets no fixes without this service.
+      killServiceOnDestroy: false,
     },
   });
 }

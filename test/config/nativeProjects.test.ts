@@ -123,9 +123,9 @@ describe('Android', () => {
     );
   });
 
-  test('the playback foreground service is declared', async () => {
+  test('the playback foreground service is declared and outlives the task', async () => {
     expect(listAttributes((await readApplication()).service)).toMatchObject([
-      { 'android:foregroundServiceType': 'mediaPlayback' },
+      { 'android:foregroundServiceType': 'mediaPlayback', 'android:stopWithTask': 'false' },
     ]);
   });
 

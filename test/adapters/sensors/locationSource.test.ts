@@ -68,12 +68,13 @@ describe('lifecycle', () => {
       activityType: Location.ActivityType.Fitness,
       timeInterval: 1000,
       distanceInterval: 0,
+      deferredUpdatesInterval: Number.MIN_SAFE_INTEGER,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: {
         notificationTitle: 'Title',
         notificationBody: 'Body',
-        killServiceOnDestroy: true,
+        killServiceOnDestroy: false,
       },
     });
   });
