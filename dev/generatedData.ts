@@ -41,6 +41,13 @@ export function generateSongBpms(tracks: readonly Track[]): SongBpm[] {
   }));
 }
 
+export function generateBpmList(tracks: readonly Track[]): string {
+  const rows = generateSongBpms(tracks).map(
+    ({ title, artist, bpm }) => `"${title}","${artist}",${bpm}`,
+  );
+  return ['Track Name,Artist Name(s),Tempo', ...rows].join('\r\n');
+}
+
 /** Generates a run about every two days up to `endMs`, oldest first, with a rising cadence. */
 export function generateRuns(count: number, endMs: number): Run[] {
   const getRandom = createSeededRandom(count);

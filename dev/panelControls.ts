@@ -1,6 +1,8 @@
 import type { AudioSessionEvent } from '../domain/audio';
 import type { PermissionName, PermissionState } from '../services/permissionService';
 import type { FakeAdapters } from './fakes/createFakeAdapters';
+import { generateTracks } from './generatedData';
+import { SAMPLE_TRACKS } from './sampleLibrary';
 import type { ScaledClock } from './ScaledClock';
 
 export interface PanelControl {
@@ -34,7 +36,7 @@ function createControl<Value extends string | number>(
 
 /** Describes the current state of the stand-ins as rows of options. */
 export function listPanelControls(fakes: FakeAdapters, clock: ScaledClock): PanelControl[] {
-  const { audioSession, permissions, runner, watchClient } = fakes;
+  const { audioSession, catalog, permissions, runner, watchClient } = fakes;
   const createPermissionControl = <Name extends PermissionName>(
     label: string,
     name: Name,
@@ -69,6 +71,9 @@ export function listPanelControls(fakes: FakeAdapters, clock: ScaledClock): Pane
     createControl('Clock speed', [1, 5, 20, 60], clock.speedFactor, (factor) =>
       clock.setSpeedFactor(factor),
     ),
+    createControl('Songs', [SAMPLE_TRACKS.length, 2000, 20_000], catalog.tracks.length, (count) => {
+      catalog.tracks = count === SAMPLE_TRACKS.length ? SAMPLE_TRACKS : generateTracks(count);
+    }),
     createPermissionControl('Music', 'music', ['no subscription']),
     createPermissionControl('Location', 'location', ['approximate', 'services off']),
     createPermissionControl('Motion', 'motion', []),

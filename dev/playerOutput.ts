@@ -1,4 +1,5 @@
 import type { AudioBuffer, AudioBufferSourceNode, AudioContext } from 'react-native-audio-api';
+import { isImportedTrackId } from '../domain/importedTrack';
 import type { Track } from '../domain/music';
 import type { FakeTrackPlayer } from './fakes/FakeTrackPlayer';
 import { BEATS_PER_LOOP, synthesizeLoop } from './sampleAudio';
@@ -43,8 +44,8 @@ export function connectPlayerOutput(player: FakeTrackPlayer, context: AudioConte
     const { track, rate } = audible;
     if (!track || rate === 0) return;
 
-    const sampleTrack = SAMPLE_TRACKS.find(({ id }) => id === track.id);
-    if (sampleTrack) {
+    if (!isImportedTrackId(track.id)) {
+      const sampleTrack = SAMPLE_TRACKS.find(({ id }) => id === track.id) ?? SAMPLE_TRACKS[0];
       const { sampleRate } = context;
       const bpm = sampleTrack.bpm * rate;
       const samples = synthesizeLoop({

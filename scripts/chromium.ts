@@ -12,8 +12,11 @@ const OFFLINE_ARGUMENTS = [
 ];
 
 /** Launches, headless, the executable at CHROMIUM_PATH or else the Chromium found on PATH. */
-export async function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findExecutablePath(), args: OFFLINE_ARGUMENTS });
+export async function launchChromium(extraArguments: string[] = []): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findExecutablePath(),
+    args: [...OFFLINE_ARGUMENTS, ...extraArguments],
+  });
 }
 
 function findExecutablePath(): string {

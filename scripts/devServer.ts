@@ -16,12 +16,16 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Serves the dev entry as `npm run dev` does, on a free port and without opening a browser. */
-export async function startDevServer(): Promise<DevServer> {
+export async function startDevServer(extraArguments: string[] = []): Promise<DevServer> {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
-  const cliArguments = ['start', 'dev', '--offline', '--port', String(port)];
+  const cliArguments = ['start', 'dev', '--offline', '--port', String(port), ...extraArguments];
   const server = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
-    env: { ...process.env, CI: '1', NODE_ENV: 'development' },
+    env: {
+      ...process.env,
+      CI: '1',
+      NODE_ENV: extraArguments.includes('--no-dev') ? 'production' : 'development',
+    },
   });
   const exit = once(server, 'exit');
 

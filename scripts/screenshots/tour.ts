@@ -2,7 +2,7 @@ import { generateRuns } from '../../dev/generatedData';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import type { DevPage } from '../devPage';
 
-export type Capture = (name: string) => Promise<void>;
+type Capture = (name: string) => Promise<void>;
 
 export interface Tour {
   storedData?: Record<string, unknown>;
