@@ -21,7 +21,7 @@ export interface SystemAdapter {
   setKeepAwake: (isEnabled: boolean) => void;
 }
 
-/** Every device capability that the app uses. Each entry point creates one and hands it to App. */
+/** Every device capability that the app uses. Each entry point hands one to createServices. */
 export interface Adapters {
   audioDecoder: AudioDecoder;
   audioSession: AudioSession;

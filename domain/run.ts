@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-export const MIN_SAVED_DISTANCE_M = 100;
-export const MIN_SAVED_DURATION_S = 60;
+const MIN_SAVED_DISTANCE_M = 100;
+const MIN_SAVED_DURATION_S = 60;
 
 export const runSchema = z.object({
   id: z.string().min(1),

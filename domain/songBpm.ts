@@ -20,7 +20,7 @@ export interface SongBpm {
   updatedAt: string;
 }
 
-export function isSongBpmInRange(bpm: number): boolean {
+function isSongBpmInRange(bpm: number): boolean {
   return bpm >= MIN_SONG_BPM && bpm <= MAX_SONG_BPM;
 }
 

@@ -1,9 +1,9 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { AppText } from '../components/base/AppText';
 import { Button } from '../components/base/Button';
-import { ConfirmDialog } from '../components/base/ConfirmDialog';
 import { IconButton } from '../components/base/IconButton';
 import { layout } from '../components/base/layout';
 import { ListRow } from '../components/base/ListRow';
@@ -43,8 +43,9 @@ export function SongBpmEditorScreen({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(draft.isEdited, ({ data }) => {
-    if (draft.isCommitted()) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (draft.isCommitted()) return navigation.dispatch(data.action);
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
   });
 
   function saveAndClose(): void {
@@ -62,7 +63,28 @@ export function SongBpmEditorScreen({
     if (preview.isPlaying) preview.startPreview(otherTrack.id);
   }
 
-  const footer = (
+  // The question is inline because dismissing a Modal together with its sheet can freeze iOS.
+  const footer = blockedAction ? (
+    <>
+      <AppText role="alert" variant="heading" isCentered>
+        {t('editor.unsavedTitle')}
+      </AppText>
+      <View style={layout.buttonRow}>
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          onPress={() => setBlockedAction(null)}
+          style={layout.grow}
+        />
+        <Button
+          label={t('common.discard')}
+          variant="destructivePrimary"
+          onPress={() => navigation.dispatch(blockedAction)}
+          style={layout.grow}
+        />
+      </View>
+    </>
+  ) : (
     <View style={layout.buttonRow}>
       <Button
         label={t('common.delete')}
@@ -109,15 +131,6 @@ export function SongBpmEditorScreen({
           />
         )}
       </ScrollContent>
-      {blockedAction && (
-        <ConfirmDialog
-          title={t('editor.unsavedTitle')}
-          message={t('editor.unsavedMessage')}
-          confirmLabel={t('common.discard')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
     </Screen>
   );
 }

@@ -75,6 +75,7 @@ export function SongBpmListScreen({ navigation }: ScreenProps<'SongBpmList'>): R
             <AnalysisStatus />
           </View>
           <SearchResults
+            query={query}
             data={entries}
             keyExtractor={(entry) => entry.trackId}
             renderItem={({ item }) => renderEntry(item)}

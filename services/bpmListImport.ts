@@ -88,7 +88,9 @@ export function createBpmListImport(dependencies: Dependencies): BpmListImport {
     async saveMatches(shouldReplaceEnteredBpms) {
       const current = state.get();
       if (current.step !== 'review') return;
-      const { matched, conflicting } = current.review;
+      // A BPM may have been entered or detected since the review was made.
+      const { matched } = createBpmListReview(current.review, [], storage.songBpms.get());
+      const { conflicting } = current.review;
       const matches = shouldReplaceEnteredBpms ? matched.concat(conflicting) : matched;
       state.set({ step: 'idle' });
       const assignments = matches.map(({ track, row }) => ({ track, bpm: row.bpm }));

@@ -11,7 +11,6 @@ import { createTrackIndex, type TrackIndex } from './trackIndex';
 export interface MusicLibrary extends TrackIndex, QueuePlayer {
   catalogKind: TrackCatalog['kind'];
   getPermission: () => MusicPermission;
-  requestPermission: () => Promise<void>;
   listPlaylists: () => readonly Playlist[];
   listPlaylistTracks: (playlistId: string) => Promise<Track[]>;
   listSongs: (query: string) => Track[];
@@ -35,7 +34,6 @@ export function createMusicLibrary({ adapters, permissions, storage }: Dependenc
     ...queuePlayer,
     catalogKind: adapters.catalog.kind,
     getPermission: () => permissions.get().music,
-    requestPermission: () => permissions.requestPermission('music'),
     listPlaylists: () => trackIndex.contents.get().playlists,
     async listPlaylistTracks(playlistId) {
       const trackIds = await adapters.catalog.listPlaylistTrackIds(playlistId);

@@ -110,9 +110,10 @@ export function createPlaybackController(dependencies: Dependencies): PlaybackCo
 
   library.onTrackChange((change) => {
     if (change && purpose.get() === 'workout') {
-      const { index } = change;
+      // The stored queue is another one if a playlist finished loading after Start.
+      const { index, track } = change;
       void storage.queue.update((queue) =>
-        queue && queue.index !== index ? { ...queue, index } : queue,
+        queue?.trackIds[index] === track.id && queue.index !== index ? { ...queue, index } : queue,
       );
     }
     const previousMode = sessionMode;

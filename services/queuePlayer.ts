@@ -43,12 +43,13 @@ export function createQueuePlayer({ adapters, getTrack, isShuffleOn }: Dependenc
   const errors = createEmitter<PlaybackError>();
   const systemControls = createEmitter<'paused' | 'resumed'>();
   const stallDetector = createStallDetector(clock);
+  /** The order indexes that have failed since a track last played. */
+  const failedIndexes = new Set<number>();
   let subscriptions: Unsubscribe[] = [];
   let trackIds: readonly string[] = [];
   let playOrder: number[] = [];
   let orderIndex = 0;
   let attempt: Attempt | null = null;
-  let consecutiveFailureCount = 0;
   let shouldPlay = false;
   let rate = 1;
   let volume = 1;
@@ -95,8 +96,8 @@ export function createQueuePlayer({ adapters, getTrack, isShuffleOn }: Dependenc
   }
 
   function handleFailure(): void {
-    consecutiveFailureCount += 1;
-    if (consecutiveFailureCount >= trackIds.length) {
+    failedIndexes.add(orderIndex);
+    if (failedIndexes.size === trackIds.length) {
       stop();
       errors.emit({ type: 'queueFailed' });
       return;
@@ -120,7 +121,7 @@ export function createQueuePlayer({ adapters, getTrack, isShuffleOn }: Dependenc
   function checkProgress(): void {
     if (!shouldPlay || !attempt?.track) return;
     const progress = stallDetector.checkPosition(getPositionS());
-    if (progress === 'advanced') consecutiveFailureCount = 0;
+    if (progress === 'advanced') failedIndexes.clear();
     if (progress === 'stalled') handleFailure();
   }
 
@@ -139,7 +140,7 @@ export function createQueuePlayer({ adapters, getTrack, isShuffleOn }: Dependenc
       trackIds = queue.trackIds;
       playOrder = createPlayOrder(trackIds.length, isShuffleOn());
       orderIndex = playOrder.indexOf(index);
-      consecutiveFailureCount = 0;
+      failedIndexes.clear();
       shouldPlay = true;
       subscriptions = [player.onEvent(handlePlayerEvent), clock.onTick(checkProgress)];
       void loadTrack();

@@ -30,21 +30,13 @@ export function createRunHistory(storage: AppStorage, notices: Notices): RunHist
     async deleteRun(run) {
       if (!storage.runs.get().has(run.id)) return;
       const detailStore = storage.getRunDetailStore(run.id);
-      const [isDeleted] = await Promise.all([
+      await Promise.all([
         storage.runs.deleteRecord(run.id),
         storage.checkpoints.deleteRecord(run.id),
         detailStore.load(),
       ]);
       const detail = detailStore.get();
-      if (isDeleted) {
-        await detailStore.clear().catch(() => {
-          notices.showNotice({
-            type: 'storageError',
-            storeName: 'runDetail',
-            error: 'writeFailed',
-          });
-        });
-      }
+      await detailStore.update(() => null);
       notices.showNotice({ type: 'runDeleted', undo: () => void storeRun(run, detail) });
     },
   };

@@ -81,7 +81,7 @@ export function createServices(adapters: Adapters): Services {
   const fileImport = createFileImport(core);
 
   return {
-    analysis: createTempoAnalysis({ ...core, songBpmService }),
+    analysis: createTempoAnalysis({ ...core, nowPlaying, songBpmService }),
     bpmListImport: createBpmListImport({ ...core, songBpmService }),
     clock,
     fileImport,

@@ -8,7 +8,9 @@ import { ANALYSIS_SAMPLE_RATE, detectTempo, type TempoEstimate } from '../domain
 import { listQueuedTracksFirst } from '../domain/trackPriority';
 import type { AppStorage } from '../storage/appStorage';
 import type { MusicLibrary } from './musicLibrary';
+import type { PlaybackController } from './playbackController';
 import type { SongBpmService } from './songBpmService';
+import type { NowPlaying } from './tempoController';
 
 interface AnalysisStatus {
   /** The track being analysed. Null when analysis is stopped or has nothing to do. */
@@ -26,6 +28,8 @@ export interface TempoAnalysis {
 interface Dependencies {
   adapters: Adapters;
   library: MusicLibrary;
+  nowPlaying: Observable<NowPlaying | null>;
+  playback: PlaybackController;
   songBpmService: SongBpmService;
   storage: AppStorage;
 }
@@ -36,7 +40,7 @@ const isEnabled = (settings: Settings): boolean =>
   settings.analysisOn && settings.onboardingCompleted;
 
 export function createTempoAnalysis(dependencies: Dependencies): TempoAnalysis {
-  const { library, songBpmService, storage } = dependencies;
+  const { library, nowPlaying, playback, songBpmService, storage } = dependencies;
   const { audioDecoder, clock } = dependencies.adapters;
   const status = createObservable<AnalysisStatus>({
     track: null,
@@ -99,10 +103,18 @@ export function createTempoAnalysis(dependencies: Dependencies): TempoAnalysis {
     status.set({ track: null, trackProgress: 0, remainingCount: pendingTracks.length });
   }
 
+  /** iOS ends a background app that keeps the CPU busy, so a run analyses only what it plays. */
+  function listCandidateTracks(): Track[] {
+    if (playback.purpose.get() !== 'workout') {
+      return listQueuedTracksFirst(library.contents.get().tracksById, storage.queue.get());
+    }
+    const current = nowPlaying.get();
+    return current ? [current.track] : [];
+  }
+
   function planAnalysis(): void {
     if (!storage.songBpms.isLoaded.get() || !storage.analysisResults.isLoaded.get()) return;
-    const { tracksById } = library.contents.get();
-    pendingTracks = listQueuedTracksFirst(tracksById, storage.queue.get()).filter(needsAnalysis);
+    pendingTracks = listCandidateTracks().filter(needsAnalysis);
     if (!abortController) void analysePendingTracks();
     else if (!isEnabled(storage.settings.get())) abortController.abort();
   }
@@ -111,6 +123,8 @@ export function createTempoAnalysis(dependencies: Dependencies): TempoAnalysis {
   storage.songBpms.isLoaded.subscribe(planAnalysis);
   storage.analysisResults.isLoaded.subscribe(planAnalysis);
   subscribeToSelection(storage.queue, (queue) => queue?.trackIds, planAnalysis);
+  subscribeToSelection(playback.purpose, (purpose) => purpose === 'workout', planAnalysis);
+  subscribeToSelection(nowPlaying, (current) => current?.track, planAnalysis);
   subscribeToSelection(storage.settings, isEnabled, planAnalysis);
 
   return { status };

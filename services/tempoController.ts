@@ -112,7 +112,7 @@ export function createTempoController(dependencies: Dependencies): Observable<No
   songBpms.subscribe(() => {
     const current = nowPlaying.get();
     if (current && current.entry !== songBpms.get().get(current.track.id)) {
-      applyRate({ ...current, ...readSongBpm(current.track) });
+      applyRate({ ...current, ...readSongBpm(current.track), isRateIgnored: false });
     }
   });
 

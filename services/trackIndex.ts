@@ -12,7 +12,7 @@ import {
 import type { AppStorage } from '../storage/appStorage';
 import type { PermissionService } from './permissionService';
 
-export interface LibraryContents {
+interface LibraryContents {
   status: 'loading' | 'ready' | 'failed';
   /** The catalog's tracks and the imported files, sorted by title. */
   entries: readonly SearchEntry<Track>[];

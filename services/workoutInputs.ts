@@ -3,11 +3,9 @@ import type { Unsubscribe } from '../domain/emitter';
 import { subscribeToSelection } from '../domain/observable';
 import type { WorkoutEvent } from '../domain/workout/reduceWorkout';
 import type { AppStorage } from '../storage/appStorage';
+import { subscribeToLocationInput } from './locationInput';
 import type { Notices } from './notices';
-import type { PermissionName, PermissionService } from './permissionService';
-
-/** Location services can be switched off from the lock screen, with no foreground event. */
-const PERMISSION_POLL_INTERVAL_MS = 10_000;
+import type { PermissionService } from './permissionService';
 
 interface Dependencies {
   adapters: Adapters;
@@ -21,86 +19,44 @@ function ignoreSensorError(): void {}
 
 /** Starts the clock and every permitted sensor, and passes their events to `dispatch`. */
 export function subscribeToWorkoutInputs(
-  { adapters, notices, permissions, storage }: Dependencies,
+  dependencies: Dependencies,
   dispatch: (event: WorkoutEvent) => void,
 ): Unsubscribe {
-  const { clock, location, pedometer, watchClient } = adapters;
+  const { permissions, storage } = dependencies;
+  const { clock, pedometer, watchClient } = dependencies.adapters;
   const getTime = (): number => clock.getMonotonicMs();
 
-  function subscribeWhileGranted(name: PermissionName, subscribe: () => Unsubscribe): Unsubscribe {
-    const isGranted = (): boolean => permissions.get()[name] === 'granted';
-    let unsubscribeFromSensor = isGranted() ? subscribe() : null;
-    const unsubscribeFromPermissions = subscribeToSelection(permissions, isGranted, () => {
-      unsubscribeFromSensor?.();
-      unsubscribeFromSensor = isGranted() ? subscribe() : null;
-    });
-    return () => {
-      unsubscribeFromPermissions();
-      unsubscribeFromSensor?.();
-    };
-  }
-
-  function subscribeToClock(): Unsubscribe {
-    let lastPollT = getTime();
-    return clock.onTick(() => {
-      const t = getTime();
-      dispatch({ type: 'tick', t });
-      if (t - lastPollT < PERMISSION_POLL_INTERVAL_MS) return;
-      lastPollT = t;
-      void permissions.refreshPermission('location');
-    });
-  }
-
-  function subscribeToLocation(): Unsubscribe {
-    let isAvailable = false;
-    const setAvailability = (isLocationAvailable: boolean): void => {
-      isAvailable = isLocationAvailable;
-      dispatch({ type: 'locationAvailabilityChange', t: getTime(), isLocationAvailable });
-    };
-    const startUpdates = (): Unsubscribe => {
-      setAvailability(true);
-      return location.subscribe(
-        (fix) => dispatch({ type: 'locationFix', t: getTime(), fix }),
-        () => {
-          setAvailability(false);
-          notices.showNotice({ type: 'locationFailed' });
-        },
-      );
-    };
-    let stopUpdates = startUpdates();
-    // Android starts location updates only in the foreground, so a failed start is retried there.
-    const unsubscribeFromForeground = adapters.permissions.onForeground(() => {
-      if (isAvailable) return;
-      stopUpdates();
-      stopUpdates = startUpdates();
-    });
-    return () => {
-      unsubscribeFromForeground();
-      stopUpdates();
-      setAvailability(false);
-    };
-  }
-
-  function subscribeToPedometer(): Unsubscribe {
+  function startPedometer(): Unsubscribe | null {
+    if (permissions.get().motion !== 'granted') return null;
     return pedometer.subscribe(
       (reading) => dispatch({ type: 'stepReading', t: getTime(), reading }),
       ignoreSensorError,
     );
   }
 
-  function subscribeToWatch(deviceId: string): Unsubscribe {
+  function startWatch(): Unsubscribe | null {
+    const { pairedWatchId } = storage.settings.get();
+    if (pairedWatchId === null) return null;
     return watchClient
-      .createPaceSource(deviceId)
+      .createPaceSource(pairedWatchId)
       .subscribe(
         (sample) => dispatch({ type: 'watchSample', t: getTime(), sample }),
         ignoreSensorError,
       );
   }
 
+  let stopPedometer = startPedometer();
+
+  function restartPedometer(): void {
+    stopPedometer?.();
+    stopPedometer = startPedometer();
+  }
+
   const subscriptions = [
-    subscribeToClock(),
-    subscribeWhileGranted('location', subscribeToLocation),
-    subscribeWhileGranted('motion', subscribeToPedometer),
+    clock.onTick(() => dispatch({ type: 'tick', t: getTime() })),
+    subscribeToLocationInput(dependencies, dispatch),
+    startWatch(),
+    subscribeToSelection(permissions, ({ motion }) => motion, restartPedometer),
     subscribeToSelection(
       storage.settings,
       ({ targetBpm }) => targetBpm,
@@ -112,8 +68,5 @@ export function subscribeToWorkoutInputs(
       (voiceIntervalM) => dispatch({ type: 'voiceIntervalChange', t: getTime(), voiceIntervalM }),
     ),
   ];
-  const { pairedWatchId } = storage.settings.get();
-  if (pairedWatchId !== null) subscriptions.push(subscribeToWatch(pairedWatchId));
-
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => [...subscriptions, stopPedometer].forEach((unsubscribe) => unsubscribe?.());
 }

@@ -1,4 +1,5 @@
 import { createObservable, type Observable } from '../domain/observable';
+import { createOperationQueue } from '../domain/operationQueue';
 import type { StorageFormat } from './storageFormat';
 import {
   readStoredValue,
@@ -38,17 +39,11 @@ export function createPersistentStore<Value>(
 ): PersistentStore<Value> {
   const value = createObservable(format.defaultValue);
   const isLoaded = createObservable(false);
+  const enqueueOperation = createOperationQueue();
   let loadPromise: Promise<void> | null = null;
-  let lastOperation: Promise<unknown> = Promise.resolve();
   let blockingReadError: ReadError | null = null;
   let hasUnsavedChanges = false;
   let didLastWriteFail = false;
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
 
   async function readValue(): Promise<void> {
     const { value: storedValue, error } = await readStoredValue(adapters, key, format);

@@ -3,7 +3,7 @@ import type { IncrementalTask } from '../domain/incrementalTask';
 
 const RECORDS_PER_STEP = 100;
 
-export interface ParseResult<Value> {
+interface ParseResult<Value> {
   /** Every part of the stored data that is valid. */
   value: Value;
   isValid: boolean;

@@ -4,7 +4,7 @@ import { runInTimeSlices } from '../domain/incrementalTask';
 import type { StorageFormat } from './storageFormat';
 
 /** Android accepts a larger value, and then fails to read it through its 2 MiB cursor window. */
-export const MAX_VALUE_BYTES = 2_000_000;
+const MAX_VALUE_BYTES = 2_000_000;
 
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown().optional() });
 
@@ -53,7 +53,7 @@ export async function readStoredValue<Value>(
   }
 }
 
-/** Resolves to null once `value` is stored. Does not reject. */
+/** Resolves to null once `value` is stored. A null `value` removes the key. Does not reject. */
 export async function writeStoredValue<Value>(
   { keyValueStore }: StorageAdapters,
   key: string,
@@ -63,7 +63,7 @@ export async function writeStoredValue<Value>(
   const text = JSON.stringify({ version: format.version, data: format.serialize(value) });
   if (new TextEncoder().encode(text).length > MAX_VALUE_BYTES) return 'tooLarge';
   try {
-    await keyValueStore.setItem(key, text);
+    await (value === null ? keyValueStore.multiRemove([key]) : keyValueStore.setItem(key, text));
     return null;
   } catch {
     return 'writeFailed';

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { AudioSession, AudioSessionEvent, LockScreenInfo } from '../../domain/audio';
 import type { Clock } from '../../domain/clock';
 import { createEmitter, type Unsubscribe } from '../../domain/emitter';
+import { createOperationQueue } from '../../domain/operationQueue';
 import { ignoreRejection } from '../ignoreRejection';
 import { createAndroidSession } from './androidSession';
 import type { AudioOutput } from './audioOutput';
@@ -16,16 +17,11 @@ export function createAudioSession(output: AudioOutput, clock: Clock): AudioSess
     Platform.OS === 'ios' ? createIosSession(clock) : createAndroidSession(clock);
   const lockScreen = createLockScreenControls();
   const events = createEmitter<AudioSessionEvent>();
+  // Natively these calls use separate threads, so they would not otherwise keep their order.
+  const enqueueOperation = createOperationQueue();
   let isOpen = false;
   let unsubscribes: Unsubscribe[] = [];
   let lockScreenInfo: LockScreenInfo | null = null;
-  let lastOperation = Promise.resolve();
-
-  /** Runs operations in call order, even after a failure. Natively they use separate threads. */
-  function enqueueOperation(operation: Operation): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
 
   function enqueueIfOpen(operation: Operation): void {
     if (isOpen) ignoreRejection(enqueueOperation(operation));

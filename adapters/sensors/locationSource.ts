@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 
 import type { Clock } from '../../domain/clock';
 import { createEmitter } from '../../domain/emitter';
+import { createOperationQueue } from '../../domain/operationQueue';
 import type { LocationFix, PaceSource } from '../../domain/sensors';
+import { ignoreRejection } from '../ignoreRejection';
 import { createTimestampConverter } from './timestampConverter';
 
 /** The text of the notification that Android shows while location updates run. */
@@ -30,12 +32,9 @@ export function createLocationSource(
   getNotificationText: () => NotificationText,
 ): PaceSource<LocationFix> {
   // Native calls run one at a time, so that a slow stop cannot cancel the start that follows it.
-  let lastOperation = Promise.resolve();
-  function enqueueOperation(operation: () => Promise<void>, onFailure?: () => void): void {
-    lastOperation = lastOperation.then(operation).catch(() => onFailure?.());
-  }
+  const enqueueOperation = createOperationQueue();
 
-  enqueueOperation(stopUpdates);
+  ignoreRejection(enqueueOperation(stopUpdates));
 
   return {
     subscribe(listener, onError) {
@@ -48,17 +47,15 @@ export function createLocationSource(
         });
       });
 
-      enqueueOperation(
-        () => startUpdates(getNotificationText()),
-        () => {
-          if (isSubscribed) onError();
-        },
-      );
+      enqueueOperation(() => startUpdates(getNotificationText())).catch(() => {
+        if (isSubscribed) onError();
+      });
 
       return () => {
         isSubscribed = false;
         unsubscribeFromBatches();
-        if (locationBatches.getListenerCount() === 0) enqueueOperation(stopUpdates);
+        if (locationBatches.getListenerCount() === 0)
+          ignoreRejection(enqueueOperation(stopUpdates));
       };
     },
   };

@@ -36,15 +36,28 @@ export function RangeSlider({
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withSpring(dragStartValue === null ? 1 : DRAGGING_SCALE) }],
   }));
+
+  function changeValue(nextValue: number): void {
+    if (!isDisabled) onChange(Math.min(maximum, Math.max(minimum, Math.round(nextValue))));
+  }
+
+  // The native slider does not pass VoiceOver's adjustments on, so its container handles them.
   return (
-    <Animated.View style={scaleStyle}>
+    <Animated.View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      aria-disabled={isDisabled}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        changeValue(nativeEvent.actionName === 'increment' ? value + step : value - step)
+      }
+      style={scaleStyle}
+    >
       <Slider
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
+        aria-hidden
+        importantForAccessibility="no-hide-descendants"
         disabled={isDisabled}
         value={dragStartValue ?? value}
         minimumValue={minimum}
@@ -55,9 +68,7 @@ export function RangeSlider({
         thumbTintColor={primary}
         onSlidingStart={() => setDragStartValue(value)}
         onSlidingComplete={() => setDragStartValue(null)}
-        onValueChange={(nextValue) =>
-          onChange(Math.min(maximum, Math.max(minimum, Math.round(nextValue))))
-        }
+        onValueChange={changeValue}
         style={styles.slider}
       />
     </Animated.View>

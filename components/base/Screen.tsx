@@ -19,7 +19,7 @@ import { NoticeBar } from './NoticeBar';
 /** Below this width, a title between two buttons needs a smaller size to stay on one line. */
 const NARROW_SCREEN_WIDTH = 375;
 
-interface ScreenProps {
+interface ScreenLayoutProps {
   /** `tab` and `pushed` screens lie above the tab bar. `sheet` and `full` reach the bottom edge. */
   kind: 'tab' | 'pushed' | 'sheet' | 'full';
   title?: string;
@@ -30,7 +30,11 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-function ScreenHeader({ kind, title, headerAction }: Omit<ScreenProps, 'children'>): ReactElement {
+function ScreenHeader({
+  kind,
+  title,
+  headerAction,
+}: Omit<ScreenLayoutProps, 'children'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
@@ -57,7 +61,13 @@ function ScreenHeader({ kind, title, headerAction }: Omit<ScreenProps, 'children
   );
 }
 
-export function Screen({ kind, title, headerAction, footer, children }: ScreenProps): ReactElement {
+export function Screen({
+  kind,
+  title,
+  headerAction,
+  footer,
+  children,
+}: ScreenLayoutProps): ReactElement {
   const isFocused = useIsFocused();
   const hasTabBar = kind === 'tab' || kind === 'pushed';
   return (

@@ -65,7 +65,6 @@ export function BpmField({
         style={styles.input}
       />
       <AppText
-        aria-live="polite"
         variant="caption"
         color={hasError ? 'errorText' : 'secondaryText'}
         style={styles.message}

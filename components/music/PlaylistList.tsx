@@ -21,7 +21,8 @@ export function PlaylistList({ query, onQueued }: PlaylistListProps): ReactEleme
   const { t } = useTranslation();
   const palette = usePalette();
   const { library, queueService, storage } = useServices();
-  const { playlists, tracksById } = useStore(library.contents);
+  const { tracksById } = useStore(library.contents);
+  const playlists = library.listPlaylists();
   const songBpms = useStore(storage.songBpms);
   const [targetBpm] = useStoredSetting('targetBpm');
   const [loadingId, setLoadingId] = useState<string | null>(null);
@@ -52,6 +53,7 @@ export function PlaylistList({ query, onQueued }: PlaylistListProps): ReactEleme
 
   return (
     <SearchResults
+      query={query}
       data={searchSongs(entries, query)}
       keyExtractor={(playlist) => playlist.id}
       ListHeaderComponent={LibraryStatus}

@@ -7,12 +7,19 @@ import { KEYBOARD_SCROLL_PROPS } from '../base/Screen';
 
 /** Each keystroke replaces the mounted rows, so few are kept beyond the screen. */
 const MOUNTED_SCREEN_COUNT = 5;
+const VISIBLE_ROW_COUNT = 7;
 
-export function SearchResults<Item>(props: FlatListProps<Item>): ReactElement {
+/** Each new `query` starts a new list, which renders one screen of rows first and at the top. */
+export function SearchResults<Item>({
+  query,
+  ...props
+}: FlatListProps<Item> & { query: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <FlatList
+      key={query}
       {...KEYBOARD_SCROLL_PROPS}
+      initialNumToRender={VISIBLE_ROW_COUNT}
       keyboardDismissMode="on-drag"
       windowSize={MOUNTED_SCREEN_COUNT}
       contentContainerStyle={layout.list}

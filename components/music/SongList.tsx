@@ -37,6 +37,7 @@ export const SongList = memo(function SongList({
   return (
     <>
       <SearchResults
+        query={query}
         data={tracks}
         keyExtractor={(track) => track.id}
         ListHeaderComponent={LibraryStatus}

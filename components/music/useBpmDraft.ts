@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useStoreSelection } from '../../context/useStore';
 import { parseSongBpm, type SongBpm } from '../../domain/songBpm';
@@ -51,6 +52,7 @@ export function useBpmDraft(track: TrackLabel): BpmDraft {
       const bpm = parseSongBpm(text);
       if (bpm === null) {
         setDraft({ trackId: track.id, text, hasError: true });
+        AccessibilityInfo.announceForAccessibility(t('editor.invalid'));
         return false;
       }
       // An unedited value keeps its origin, and with it the automatic choice of octave.

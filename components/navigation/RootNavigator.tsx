@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { usePalette, type Palette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStoredSetting, useStoreSelection, useWorkoutSelection } from '../../context/useStore';
@@ -55,6 +56,8 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Group
           navigationKey={rootName}
+          // A native sheet lies outside the root provider, and has insets of its own.
+          screenLayout={({ children }) => <SafeAreaProvider>{children}</SafeAreaProvider>}
           screenOptions={{ presentation: 'modal', animation: 'slide_from_bottom' }}
         >
           <Stack.Screen name="SongBpmEditor" component={SongBpmEditorScreen} />

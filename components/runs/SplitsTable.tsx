@@ -7,19 +7,14 @@ import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
 import { layout } from '../base/layout';
 
-/** A shorter last split reads 0.00 km, and its pace is mostly noise. */
-const MIN_SHOWN_SPLIT_M = 10;
-
 export function SplitsTable({ splits }: Pick<RunDetail, 'splits'>): ReactElement {
   const { t } = useTranslation();
   const headers = [t('units.km'), t('run.pace'), t('run.cadence')];
-  const rows = splits
-    .filter(({ distanceM }) => distanceM >= MIN_SHOWN_SPLIT_M)
-    .map(({ distanceM, movingTimeS, avgCadenceSpm }, index) => [
-      distanceM < 1000 ? formatDistanceKm(index * 1000 + distanceM, t) : String(index + 1),
-      formatPace(movingTimeS > 0 ? (movingTimeS * 1000) / distanceM : null),
-      formatCadence(avgCadenceSpm),
-    ]);
+  const rows = splits.map(({ distanceM, movingTimeS, avgCadenceSpm }, index) => [
+    distanceM < 1000 ? formatDistanceKm(index * 1000 + distanceM, t) : String(index + 1),
+    formatPace(movingTimeS > 0 ? (movingTimeS * 1000) / distanceM : null),
+    formatCadence(avgCadenceSpm),
+  ]);
   return (
     <Card>
       <AppText role="heading" variant="heading">

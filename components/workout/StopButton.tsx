@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, {
@@ -23,18 +23,30 @@ const FILL_TIMING = {
 export function StopButton({ onStop }: { onStop: () => void }): ReactElement {
   const { t } = useTranslation();
   const { error } = usePalette();
+  const [isPressed, setIsPressed] = useState(false);
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ height: `${progress.get() * 100}%` }));
+
+  // Pressable's own long press is cancelled by 10 points of movement, which a running hand exceeds.
+  useEffect(() => {
+    if (!isPressed) return;
+    progress.set(withTiming(1, FILL_TIMING));
+    const timer = setTimeout(onStop, LONG_PRESS_MS);
+    return () => {
+      clearTimeout(timer);
+      progress.set(withTiming(0));
+    };
+  }, [isPressed, onStop, progress]);
+
   return (
     <ControlButton
       icon="stop"
       label={t('workout.holdToStop')}
-      accessibilityActions={[{ name: 'activate' }, { name: 'longpress', label: t('workout.stop') }]}
+      accessibilityActions={[{ name: 'activate', label: t('workout.stop') }]}
       onAccessibilityAction={onStop}
-      delayLongPress={LONG_PRESS_MS}
-      onLongPress={onStop}
-      onPressIn={() => progress.set(withTiming(1, FILL_TIMING))}
-      onPressOut={() => progress.set(withTiming(0))}
+      onAccessibilityTap={onStop}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
       background={<Animated.View style={[styles.fill, { backgroundColor: error }, fillStyle]} />}
     />
   );

@@ -37,7 +37,8 @@ export function UnlockSlider({ onUnlock }: { onUnlock: () => void }): ReactEleme
       accessible
       role="button"
       aria-label={t('workout.unlock')}
-      accessibilityActions={[{ name: 'activate' }]}
+      accessibilityActions={[{ name: 'activate', label: t('workout.unlock') }]}
+      onAccessibilityTap={onUnlock}
       onAccessibilityAction={onUnlock}
       onLayout={({ nativeEvent }) => setMaxOffset(nativeEvent.layout.width - CONTROL_HEIGHT)}
       style={[styles.track, { backgroundColor: surface, borderColor: outline }]}

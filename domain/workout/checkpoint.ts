@@ -38,9 +38,16 @@ export const workoutCheckpointSchema = runSchema
 
 export type WorkoutCheckpoint = z.infer<typeof workoutCheckpointSchema>;
 
+/** Snapshots never change, so each is serialized once and not at every checkpoint. */
+const serializedSnapshots = new WeakMap<Totals, number[]>();
+
 /** Rounds down to two decimals, so that a snapshot never exceeds the exact totals. */
 function serializeSnapshot(snapshot: Totals): number[] {
-  return STORED_KEYS.map((key) => Math.floor(snapshot[key] * 100) / 100);
+  const cachedValues = serializedSnapshots.get(snapshot);
+  if (cachedValues) return cachedValues;
+  const values = STORED_KEYS.map((key) => Math.floor(snapshot[key] * 100) / 100);
+  serializedSnapshots.set(snapshot, values);
+  return values;
 }
 
 function deserializeTotals(values: number[]): Totals {

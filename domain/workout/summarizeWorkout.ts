@@ -12,7 +12,7 @@ import {
 import type { Workout } from './workout';
 
 /** A shorter remainder would read "0.00 km", so it joins the last whole kilometre. */
-const MIN_LAST_SPLIT_M = 5;
+const MIN_LAST_SPLIT_M = 10;
 /** A shorter remainder has too few readings for an average, so it joins the last whole interval. */
 const MIN_LAST_POINT_S = 5;
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { PAIRED_WATCH } from '../support/fixtures';
-import { holdStop, mountApp, pressButton, renderApp } from '../support/renderApp';
+import { mountApp, pressButton, renderApp, runAccessibilityAction } from '../support/renderApp';
 
 async function queueTwoTracks(app) {
   await app.saveBpm('second-wind', 140);
@@ -27,7 +27,7 @@ describe('a 10 km run in which no JavaScript timer fires', () => {
     await app.advanceSeconds(600);
     app.watchClient.broadcast.isEmitting = false;
     await app.advanceSeconds(2760);
-    await holdStop();
+    await runAccessibilityAction('Hold to stop', 'activate');
     await pressButton('Save');
   });
 

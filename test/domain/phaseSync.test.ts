@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPhaseSync, updatePhaseSync } from '../../domain/phaseSync';
 
 /** Feeds 2.5 s of readings in which the track leads the click by `leadsBeats`, in rotation. */

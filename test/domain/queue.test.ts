@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPlayOrder, removeTrackFromQueue } from '../../domain/queue';
 
 test('orders an unshuffled queue by index', () => {

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createAudioFileFixture, createRunFixture } from '../support/fixtures';
 import {
+  fireAppEvent,
+  getSlider,
   moveSlider,
   openTab,
   pressButton,
@@ -91,4 +93,11 @@ test('shows an error and keeps the value when a write fails', async () => {
   await pressButton('Decrease BPM');
   expect(screen.getByText(/^Settings: could not be saved/)).toBeOnTheScreen();
   expect(screen.getByText('174')).toBeOnTheScreen();
+});
+
+test('lets a screen reader adjust the slider', async () => {
+  await renderApp();
+  const event = { nativeEvent: { actionName: 'increment' } };
+  await fireAppEvent(getSlider('Target BPM'), 'accessibilityAction', event);
+  expect(getSlider('Target BPM')).toHaveAccessibilityValue({ text: '176 BPM' });
 });

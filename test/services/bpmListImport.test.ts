@@ -62,3 +62,11 @@ test('reports a file that cannot be read', async () => {
     error: 'unreadable',
   });
 });
+
+test('keeps a BPM that was entered while the review was open', async () => {
+  const app = await launchTestApp();
+  await chooseList(app);
+  await app.saveBpm('second-wind', 140);
+  await app.services.bpmListImport.saveMatches(true);
+  expect(getEntry(app).bpm).toBe(140);
+});

@@ -146,3 +146,26 @@ test('plays after a pause and a resume that both precede the start of playback',
 
   expect(getPlayingTrackId(app)).toBe('second-wind');
 });
+
+test('keeps the queue when one broken track is skipped twice during a pause', async () => {
+  const app = await launchTestApp();
+  app.player.failingTrackIds.add('first-light');
+  await app.beginWorkout(['second-wind', 'first-light']);
+  app.services.workoutController.pauseWorkout();
+  for (let skipCount = 0; skipCount < 2; skipCount++) {
+    app.services.library.skipToNext();
+    await flushPromises();
+  }
+  app.services.workoutController.resumeWorkout();
+  await flushPromises();
+  expect(getPlayingTrackId(app)).toBe('second-wind');
+});
+
+test('does not store its index in a queue that replaced the playing one', async () => {
+  const app = await launchTestApp();
+  await app.beginWorkout(TRACK_IDS);
+  await app.queueTracks(['towpath']);
+  app.services.library.skipToNext();
+  await flushPromises();
+  expect(app.readStoredData('queue').index).toBe(0);
+});

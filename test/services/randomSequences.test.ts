@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { restoreWorkout } from '../../domain/workout/checkpoint';
 import { PAIRED_WATCH } from '../support/fixtures';
 import { flushPromises } from '../support/flushPromises';

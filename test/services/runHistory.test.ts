@@ -37,3 +37,12 @@ test('restores the run and its detail on undo', async () => {
   await flushPromises();
   expect(app.keyValueStore.values).toEqual(savingApp.keyValueStore.values);
 });
+
+test('deletes the detail when a failed deletion is retried', async () => {
+  const { app, run, detailName } = await launchWithSavedRun();
+  app.keyValueStore.shouldFailWrites = true;
+  await app.services.history.deleteRun(run);
+  app.keyValueStore.shouldFailWrites = false;
+  await app.services.storage.retryFailedWrites();
+  expect([app.readStoredData('runs'), app.readStoredData(detailName)]).toEqual([[], undefined]);
+});

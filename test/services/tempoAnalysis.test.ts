@@ -135,3 +135,13 @@ test('stops when a result cannot be stored', async () => {
   await flushPromises();
   expect(app.audioDecoder.decodedUris).toEqual(['a']);
 });
+
+test('analyses only the playing track until the workout ends', async () => {
+  const app = await launchWithTracks(['a', 'b', 'c'].map((id) => createFileTrack(id)));
+  await app.beginWorkout(['b', 'c']);
+  await runAnalysis(app);
+  expect(app.audioDecoder.decodedUris).toEqual(['b']);
+  app.services.workoutController.endWorkout();
+  await flushPromises();
+  expect(app.audioDecoder.decodedUris).toEqual(['b', 'c', 'a']);
+});

@@ -88,3 +88,10 @@ test('does not report a track that honours the rate', async () => {
   await app.advanceSeconds(60);
   expect(app.services.nowPlaying.get().isRateIgnored).toBe(false);
 });
+
+test('withdraws the report when the BPM is deleted', async () => {
+  const app = await launchPlayingApp('out-of-range', 160);
+  await app.advanceSeconds(5);
+  await app.services.songBpmService.deleteBpm('out-of-range');
+  expect(app.services.nowPlaying.get().isRateIgnored).toBe(false);
+});

@@ -120,3 +120,14 @@ test('has no cadence when motion is denied and there is no watch', async () => {
   await app.advanceSeconds(30);
   expect(app.getWorkout().cadenceSpm).toBeNull();
 });
+
+test('tracks again, with no new start, after location services were off', async () => {
+  const app = await launchTestApp();
+  await app.beginWorkout();
+  app.location.shouldFailToStart = true;
+  app.permissions.changeStatuses({ location: 'services off' });
+  await app.advanceSeconds(20);
+  app.permissions.changeStatuses({ location: 'granted' });
+  await app.advanceSeconds(20);
+  expect(app.getWorkout().currentPaceSPerKm).toBeCloseTo(333, 0);
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createRunFixture } from '../support/fixtures';
 import { flushPromises } from '../support/flushPromises';
 import { encodeStoredValue, launchTestApp } from '../support/testApp';

@@ -1,5 +1,6 @@
 import './nativeMocks';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { App } from '../../App';
 import { flushPromises } from './flushPromises';
 import { launchTestApp } from './testApp';
@@ -45,11 +46,17 @@ export const selectOption = (name) => fireAppEvent(screen.getByRole('radio', { n
 export const typeText = (label, text) =>
   fireAppEvent(screen.getByLabelText(label), 'changeText', text);
 
-export const moveSlider = (name, value) =>
-  fireAppEvent(screen.getByRole('slider', { name }), 'change', { nativeEvent: { value } });
+export const getSlider = (name) => screen.getByRole('adjustable', { name });
 
-export const holdStop = () =>
-  fireAppEvent(screen.getByRole('button', { name: 'Hold to stop' }), 'longPress');
+export const moveSlider = (name, value) =>
+  fireAppEvent(within(getSlider(name)).UNSAFE_getByType(Slider), 'valueChange', value);
+
+export async function holdStop(durationMs = 1000) {
+  const button = screen.getByRole('button', { name: 'Hold to stop' });
+  await fireAppEvent(button, 'pressIn');
+  await runAction(() => jest.advanceTimersByTime(durationMs));
+  await fireAppEvent(button, 'pressOut');
+}
 
 export const runAccessibilityAction = (name, actionName) =>
   fireAppEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
