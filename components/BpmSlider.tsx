@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -18,8 +18,14 @@ import { RangeSlider } from './base/RangeSlider';
 
 const PULSE_SCALE = 1.06;
 
+interface BpmSliderProps {
+  isDisabled?: boolean;
+  /** A control at the end of the slider's row. */
+  sliderAccessory?: ReactNode;
+}
+
 /** The target BPM: its readout, its step buttons and its slider. */
-export function BpmSlider({ isDisabled = false }: { isDisabled?: boolean }): ReactElement {
+export function BpmSlider({ isDisabled = false, sliderAccessory }: BpmSliderProps): ReactElement {
   const { t } = useTranslation();
   const [targetBpm, setTargetBpm] = useStoredSetting('targetBpm');
   const scale = useSharedValue(1);
@@ -61,16 +67,21 @@ export function BpmSlider({ isDisabled = false }: { isDisabled?: boolean }): Rea
           onPress={() => setTargetBpm(clampTargetBpm(targetBpm + 1))}
         />
       </View>
-      <RangeSlider
-        label={t('target.slider')}
-        value={targetBpm}
-        valueText={formatBpm(targetBpm, t)}
-        minimum={MIN_TARGET_BPM}
-        maximum={MAX_TARGET_BPM}
-        step={1}
-        isDisabled={isDisabled}
-        onChange={setTargetBpm}
-      />
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <RangeSlider
+            label={t('target.slider')}
+            value={targetBpm}
+            valueText={formatBpm(targetBpm, t)}
+            minimum={MIN_TARGET_BPM}
+            maximum={MAX_TARGET_BPM}
+            step={1}
+            isDisabled={isDisabled}
+            onChange={setTargetBpm}
+          />
+        </View>
+        {sliderAccessory}
+      </View>
     </View>
   );
 }

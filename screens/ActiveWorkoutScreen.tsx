@@ -2,13 +2,10 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { FeatureCard } from '../components/base/Card';
 import { IconButton } from '../components/base/IconButton';
 import { layout, SCREEN_PADDING } from '../components/base/layout';
 import { Screen, ScrollContent } from '../components/base/Screen';
-import { BpmSlider } from '../components/BpmSlider';
 import type { ScreenProps } from '../components/navigation/screenParams';
-import { MatchCadenceButton } from '../components/workout/MatchCadenceButton';
 import { NowPlayingRow } from '../components/workout/NowPlayingRow';
 import {
   AveragePaceReadout,
@@ -18,6 +15,7 @@ import {
   ElapsedTimeReadout,
 } from '../components/workout/Readouts';
 import { SourceBadge } from '../components/workout/SourceBadge';
+import { TargetCard } from '../components/workout/TargetCard';
 import { UnlockSlider } from '../components/workout/UnlockSlider';
 import { WorkoutBanner } from '../components/workout/WorkoutBanner';
 import { WorkoutControls } from '../components/workout/WorkoutControls';
@@ -45,9 +43,7 @@ export function ActiveWorkoutScreen(): ReactElement {
     <Screen kind="full" footer={footer}>
       <View style={[layout.fill, isLocked && styles.locked]}>
         <View style={styles.header}>
-          <View style={styles.source}>
-            <SourceBadge />
-          </View>
+          <SourceBadge />
           <ElapsedTimeReadout />
           <View style={styles.headerButtons}>
             <IconButton
@@ -74,10 +70,7 @@ export function ActiveWorkoutScreen(): ReactElement {
               <CadenceReadout />
             </View>
           </View>
-          <FeatureCard style={styles.target}>
-            <BpmSlider isDisabled={isLocked} />
-            <MatchCadenceButton isDisabled={isLocked} />
-          </FeatureCard>
+          <TargetCard isLocked={isLocked} />
           <NowPlayingRow onEditBpm={(track) => navigation.navigate('SongBpmEditor', { track })} />
         </ScrollContent>
       </View>
@@ -87,11 +80,15 @@ export function ActiveWorkoutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   locked: { pointerEvents: 'box-only' },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8 },
-  source: { flex: 1, flexDirection: 'row', marginLeft: SCREEN_PADDING - 8 },
-  headerButtons: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-  content: { gap: 8, paddingBottom: 0 },
-  readouts: { flexGrow: 1, justifyContent: 'space-evenly', gap: 8 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: 8,
+  },
+  headerButtons: { flexDirection: 'row' },
+  content: { gap: 6, paddingBottom: 6 },
+  readouts: { flexGrow: 1, justifyContent: 'space-evenly', gap: 4 },
   statistics: { flexDirection: 'row' },
-  target: { gap: 0, paddingTop: 8, paddingBottom: 14 },
 });

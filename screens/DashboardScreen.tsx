@@ -68,6 +68,6 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingVertical: 14 },
+  target: { flexGrow: 1, justifyContent: 'center', gap: 0, padding: 14 },
   metronomeOnly: { flex: 1.5 },
 });

@@ -35,5 +35,5 @@ export function Banner({ message, action }: BannerProps): ReactElement {
 
 const styles = StyleSheet.create({
   banner: { padding: 8, paddingLeft: 12, borderRadius: 15, borderWidth: 1 },
-  action: { maxWidth: '48%', borderRadius: 10 },
+  action: { maxWidth: '46%', paddingHorizontal: 8, borderRadius: 10 },
 });

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { darkPalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStoreSelection } from '../../context/useStore';
 import type { Notice } from '../../services/notices';
@@ -68,6 +69,7 @@ const styles = StyleSheet.create({
     padding: 6,
     paddingLeft: 16,
     borderRadius: 15,
+    borderColor: darkPalette.outline,
   },
   message: { maxHeight: 150, marginVertical: 6 },
 });

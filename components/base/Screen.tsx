@@ -11,6 +11,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { usePalette } from '../../context/PaletteContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layout, MIN_TARGET_SIZE, SCREEN_PADDING } from './layout';
@@ -68,6 +69,7 @@ export function Screen({
   footer,
   children,
 }: ScreenLayoutProps): ReactElement {
+  const { border } = usePalette();
   const isFocused = useIsFocused();
   const hasTabBar = kind === 'tab' || kind === 'pushed';
   return (
@@ -83,7 +85,7 @@ export function Screen({
         )}
         <View style={layout.fill}>{children}</View>
         {isFocused && <NoticeBar />}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, { borderColor: border }]}>{footer}</View>}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -109,5 +111,10 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 72, padding: 8 },
   headerAction: { width: MIN_TARGET_SIZE },
   content: { gap: 15 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 10 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 10,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -63,5 +63,5 @@ export function QueueCard({ onChooseMusic }: { onChooseMusic: () => void }): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 16, borderRadius: 20 },
+  card: { padding: 14, borderRadius: 20 },
 });

@@ -15,6 +15,7 @@ import { Icon } from '../base/Icon';
 import { layout } from '../base/layout';
 import { MainReadout } from '../base/MainReadout';
 import { Statistic } from '../base/Statistic';
+import { useScreenHeightClass } from '../base/useScreenHeightClass';
 
 const CADENCE_ICONS = { on: 'checkmark-circle', under: 'arrow-down', over: 'arrow-up' } as const;
 
@@ -24,7 +25,11 @@ export function ElapsedTimeReadout(): ReactElement {
   const { t } = useTranslation();
   const text = formatDuration(useWorkoutSelection(({ elapsedS }) => Math.floor(elapsedS)) ?? 0);
   return (
-    <AppText variant="statistic" aria-label={`${t('workout.elapsedTime')}: ${text}`}>
+    <AppText
+      variant="statistic"
+      style={styles.elapsedTime}
+      aria-label={`${t('workout.elapsedTime')}: ${text}`}
+    >
       {text}
     </AppText>
   );
@@ -32,12 +37,17 @@ export function ElapsedTimeReadout(): ReactElement {
 
 export function CurrentPaceReadout(): ReactElement {
   const { t } = useTranslation();
+  const isShort = useScreenHeightClass() === 'short';
   const isPaused = useWorkoutSelection(({ state }) => state === 'paused');
   const text = formatPace(useWorkoutSelection((workout) => roundValue(workout.currentPaceSPerKm)));
   return (
     <View accessible aria-label={`${t('workout.currentPace')}: ${text} ${t('units.minPerKm')}`}>
       <MainReadout text={text} />
-      <AppText variant="unit" color={isPaused ? 'errorText' : 'secondaryText'} isCentered>
+      <AppText
+        variant={isShort ? 'label' : 'unit'}
+        color={isPaused ? 'errorText' : 'secondaryText'}
+        isCentered
+      >
         {isPaused ? t('workout.paused') : t('units.minPerKm')}
       </AppText>
     </View>
@@ -93,6 +103,7 @@ export function CadenceReadout(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  elapsedTime: { marginLeft: 6 },
   distance: { flex: 1.15 },
   cadenceStatus: {
     flexDirection: 'row',
