@@ -1,23 +1,30 @@
 import { MIN_MOVING_SPEED_MPS, type Segment, type TimeRange } from '../workout/segments';
-import { ZERO_VECTOR, getSeparation, type Vector } from './vector';
+import { ZERO_VECTOR, addScaled, getDotProduct, getSeparation, type Vector } from './vector';
 
-/** Returning by this fraction of a complete chord is a U-turn, and counts as a stop at its apex. */
-const REVERSAL_CHORD_RATIO = 0.15;
+/** The filter overshoots a stop, so progress counts only up to this far beyond the fix. */
+const MAX_OVERSHOOT_M = 1;
+/** A first step beyond this fraction of a chord may be jitter, and waits for a complete chord. */
+const MAX_FIRST_STEP_CHORD_RATIO = 0.4;
 
 /**
  * Sums chords between filtered positions that are several fixes apart, because the zigzag between
- * consecutive fixes would lengthen the path. The chord in progress counts as it grows.
+ * consecutive fixes would lengthen the path. Until a chord is complete, only its progress along
+ * `heading` counts, so that jitter in any other direction adds nothing.
  */
 export interface Odometer {
   chordStart: Vector;
-  /** The position farthest from `chordStart` so far. */
-  chordEnd: Vector;
+  /** The unit vector of travel at `chordStart`. Null until the first step. */
+  heading: Vector | null;
+  /** The progress from `chordStart` that has been counted. */
+  countedM: number;
   /** Time at which the runner stopped at `chordStart`. Null while moving. */
   stopT: number | null;
 }
 
 interface Motion extends TimeRange {
   position: Vector;
+  unfilteredPosition: Vector;
+  heading: Vector;
   speedMps: number;
 }
 
@@ -26,11 +33,11 @@ interface OdometerUpdate {
   segment: Segment;
 }
 
-function startChord(position: Vector): Odometer {
-  return { chordStart: position, chordEnd: position, stopT: null };
+function startChord(chordStart: Vector, heading: Vector | null): Odometer {
+  return { chordStart, heading, countedM: 0, stopT: null };
 }
 
-export const INITIAL_ODOMETER = startChord(ZERO_VECTOR);
+export const INITIAL_ODOMETER = startChord(ZERO_VECTOR, null);
 
 function createStationarySegment({ startT, endT }: TimeRange): Segment {
   return { startT, endT, distanceM: 0, movingTimeS: 0, speedMps: 0 };
@@ -40,19 +47,37 @@ function createMovingSegment({ startT, endT, speedMps }: Motion, distanceM: numb
   return { startT, endT, distanceM, movingTimeS: (endT - startT) / 1000, speedMps };
 }
 
+/** A U-turn counts as a stop at its apex. */
+function detectStop({ chordStart, heading }: Odometer, motion: Motion, chordM: number): boolean {
+  if (motion.speedMps < MIN_MOVING_SPEED_MPS) return true;
+  if (heading) return getDotProduct(motion.heading, heading) < 0;
+  return getSeparation(motion.position, chordStart) > MAX_FIRST_STEP_CHORD_RATIO * chordM;
+}
+
 function advanceWhileMoving(odometer: Odometer, motion: Motion, chordM: number): OdometerUpdate {
-  const { chordStart, chordEnd } = odometer;
-  const lengthM = getSeparation(motion.position, chordStart);
-  const growthM = lengthM - getSeparation(chordEnd, chordStart);
-  if (motion.speedMps < MIN_MOVING_SPEED_MPS || growthM < -REVERSAL_CHORD_RATIO * chordM) {
-    const stopped = { ...startChord(chordEnd), stopT: motion.startT };
+  const { chordStart, countedM } = odometer;
+  const heading = odometer.heading ?? motion.heading;
+  if (detectStop(odometer, motion, chordM)) {
+    const stopPosition = addScaled(chordStart, heading, countedM);
+    const stopped = { ...startChord(stopPosition, heading), stopT: motion.startT };
     return { odometer: stopped, segment: createStationarySegment(motion) };
   }
-  if (growthM <= 0) return { odometer, segment: createMovingSegment(motion, 0) };
+
+  const lengthM = getSeparation(motion.position, chordStart);
+  if (lengthM >= Math.max(chordM, countedM)) {
+    return {
+      odometer: startChord(motion.position, motion.heading),
+      segment: createMovingSegment(motion, lengthM - countedM),
+    };
+  }
+
+  const getProgressM = (position: Vector): number =>
+    getDotProduct(addScaled(position, chordStart, -1), heading);
+  const limitM = getProgressM(motion.unfilteredPosition) + MAX_OVERSHOOT_M;
+  const progressM = Math.max(countedM, Math.min(getProgressM(motion.position), limitM));
   return {
-    odometer:
-      lengthM >= chordM ? startChord(motion.position) : { ...odometer, chordEnd: motion.position },
-    segment: createMovingSegment(motion, growthM),
+    odometer: { ...odometer, heading, countedM: progressM },
+    segment: createMovingSegment(motion, progressM - countedM),
   };
 }
 
@@ -73,7 +98,7 @@ export function advanceOdometer(
   }
   const startT = Math.max(odometer.stopT, motion.endT - (1000 * distanceM) / motion.speedMps);
   return {
-    odometer: startChord(motion.position),
+    odometer: startChord(motion.position, motion.heading),
     segment: createMovingSegment({ ...motion, startT }, distanceM),
   };
 }

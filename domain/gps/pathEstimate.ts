@@ -13,8 +13,10 @@ import {
   ZERO_VECTOR,
   addScaled,
   getAngle,
+  getDirection,
   getDisplacement,
   getLength,
+  getSeparation,
   type Vector,
 } from './vector';
 
@@ -33,6 +35,8 @@ const SPEED_SMOOTHING_S_PER_NOISE_M = 2;
 
 /** Noise or a U-turn can look like a shorter stop. In a longer one, speed is exactly 0. */
 const STOP_CONFIRMATION_MS = 8000;
+/** A runner who has moved away from a stop at this mean speed is not standing. */
+const MIN_DEPARTURE_SPEED_MPS = 1;
 
 /** The filtered motion along a series of fixes without a signal gap. */
 export interface PathEstimate {
@@ -70,15 +74,20 @@ function getAlongPathFraction(noise: NoiseEstimate): number {
   return Math.sqrt(1 - ((CHORD_ERROR_PER_NOISE_M * noise.noiseM) / getChordM(noise)) ** 2);
 }
 
-/** An unknown speed is negative on iOS and 0 on Android. */
+/** An unknown speed is null, so 0 means that the runner is standing. */
 function isReportedSpeedValid(speedMps: number | null): speedMps is number {
-  return speedMps !== null && speedMps > 0 && speedMps <= MAX_SPEED_MPS;
+  return speedMps !== null && speedMps >= 0 && speedMps <= MAX_SPEED_MPS;
 }
 
 function smoothSpeed(path: PathEstimate, speedMps: number, durationS: number): number {
   const previousMps = path.smoothedSpeedMps ?? speedMps;
   const timeConstantS = BASE_SPEED_SMOOTHING_S + SPEED_SMOOTHING_S_PER_NOISE_M * path.noise.noiseM;
   return speedMps + (previousMps - speedMps) * Math.exp(-durationS / timeConstantS);
+}
+
+function isStopConfirmed({ chordStart, stopT }: Odometer, position: Vector, t: number): boolean {
+  if (stopT === null || t - stopT < STOP_CONFIRMATION_MS) return false;
+  return getSeparation(position, chordStart) < (MIN_DEPARTURE_SPEED_MPS * (t - stopT)) / 1000;
 }
 
 /** Extends `path` by `displacement` to `fix`, and returns the segment that ends there. */
@@ -97,10 +106,17 @@ export function extendPath(
   if (isReportedSpeedValid(fix.speedMps)) filter = correctSpeed(filter, fix.speedMps);
 
   const speedMps = getLength(filter.velocity);
-  const motion = { startT, endT: fix.t, position: filter.position, speedMps };
+  const motion = {
+    startT,
+    endT: fix.t,
+    position: filter.position,
+    unfilteredPosition: position,
+    heading: getDirection(filter.velocity),
+    speedMps,
+  };
   const { odometer, segment } = advanceOdometer(path.odometer, motion, getChordM(noise));
   const smoothedSpeedMps = smoothSpeed(path, speedMps, durationS);
-  const isStanding = odometer.stopT !== null && fix.t - odometer.stopT >= STOP_CONFIRMATION_MS;
+  const isStanding = isStopConfirmed(odometer, filter.position, fix.t);
   return {
     path: { lastFix: fix, position, filter, noise, odometer, smoothedSpeedMps },
     segment: {

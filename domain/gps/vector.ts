@@ -25,6 +25,16 @@ export function getSeparation(first: Vector, second: Vector): number {
   return getLength(addScaled(first, second, -1));
 }
 
+/** Returns the unit vector along `vector`, or the zero vector if it has no length. */
+export function getDirection(vector: Vector): Vector {
+  const length = getLength(vector);
+  return length === 0 ? ZERO_VECTOR : { east: vector.east / length, north: vector.north / length };
+}
+
+export function getDotProduct(first: Vector, second: Vector): number {
+  return first.east * second.east + first.north * second.north;
+}
+
 /** Positive when `second` points to the left of `first`. */
 export function getCrossProduct(first: Vector, second: Vector): number {
   return first.east * second.north - first.north * second.east;
@@ -32,8 +42,7 @@ export function getCrossProduct(first: Vector, second: Vector): number {
 
 /** Returns the unsigned angle in radians, or 0 if either vector is zero. */
 export function getAngle(first: Vector, second: Vector): number {
-  const dotProduct = first.east * second.east + first.north * second.north;
-  return Math.abs(Math.atan2(getCrossProduct(first, second), dotProduct));
+  return Math.abs(Math.atan2(getCrossProduct(first, second), getDotProduct(first, second)));
 }
 
 export function getDisplacement(from: LocationFix, to: LocationFix): Vector {

@@ -61,7 +61,7 @@ describe('discarding fixes', () => {
     expect(workout.distanceM).toBeCloseTo(300);
   });
 
-  test.each([-1, 0, 50, NaN])('ignores a reported speedMps of %d', (speedMps) => {
+  test.each([-1, 50, NaN])('ignores a reported speedMps of %d', (speedMps) => {
     const { workout } = simulateGpsRun(() => ({ speedMps })).advance(100);
     expect(workout.distanceM).toBeCloseTo(300);
     expect(workout.currentPaceSPerKm).toBeCloseTo(333.33);
