@@ -38,16 +38,23 @@ interface Dependencies {
 
 export function createTrackIndex({ adapters, permissions, storage }: Dependencies): TrackIndex {
   const { catalog, clock, fileStore } = adapters;
+  const importedEntryCache = new WeakMap<ImportedTrack, SearchEntry<Track>>();
   let catalogContents: CatalogContents = { status: 'loading', entries: [], playlists: [] };
   let latestRefresh: Promise<void> | null = null;
   const contents = createObservable<LibraryContents>({ ...catalogContents, tracksById: new Map() });
 
-  function createImportedEntry({ fileName, ...track }: ImportedTrack): SearchEntry<Track> {
-    return createSearchEntry({ ...track, isDownloaded: true, uri: fileStore.getFileUri(fileName) });
+  /** Cached, because an import publishes after each file and a URI costs a native call. */
+  function getImportedEntry(record: ImportedTrack): SearchEntry<Track> {
+    const { fileName, ...track } = record;
+    const entry =
+      importedEntryCache.get(record) ??
+      createSearchEntry({ ...track, isDownloaded: true, uri: fileStore.getFileUri(fileName) });
+    importedEntryCache.set(record, entry);
+    return entry;
   }
 
   function publishContents(): void {
-    const importedEntries = Array.from(storage.importedTracks.get().values(), createImportedEntry);
+    const importedEntries = Array.from(storage.importedTracks.get().values(), getImportedEntry);
     const entries = catalogContents.entries.concat(importedEntries).sort(compareSearchEntries);
     const tracksById = new Map<string, Track>();
     for (const { song } of entries) tracksById.set(song.id, song);
