@@ -51,7 +51,8 @@ function createMovingSegment({ startT, endT, speedMps }: Motion, distanceM: numb
 function detectStop({ chordStart, heading }: Odometer, motion: Motion, chordM: number): boolean {
   if (motion.speedMps < MIN_MOVING_SPEED_MPS) return true;
   if (heading) return getDotProduct(motion.heading, heading) < 0;
-  return getSeparation(motion.position, chordStart) > MAX_FIRST_STEP_CHORD_RATIO * chordM;
+  const firstStepM = getSeparation(motion.position, chordStart);
+  return firstStepM > MAX_FIRST_STEP_CHORD_RATIO * chordM && firstStepM < chordM;
 }
 
 function advanceWhileMoving(odometer: Odometer, motion: Motion, chordM: number): OdometerUpdate {
