@@ -39,9 +39,11 @@ export function createVoiceCoach(dependencies: Dependencies): VoiceCoach {
   let hasReportedFailure = false;
 
   /** The usual cause, a missing voice, makes every callout fail, so it is reported once. */
-  function reportFailure(): void {
-    if (!hasReportedFailure) notices.showNotice({ type: 'speechFailed' });
+  function reportFailure(utterance: Utterance): void {
+    const wasStopped = utterances[0] !== utterance;
+    if (wasStopped || hasReportedFailure) return;
     hasReportedFailure = true;
+    notices.showNotice({ type: 'speechFailed' });
   }
 
   function startUtterance(utterance: Utterance): void {
@@ -54,7 +56,7 @@ export function createVoiceCoach(dependencies: Dependencies): VoiceCoach {
     });
     void speechEngine
       .speak(utterance.text, localization.language)
-      .catch(reportFailure)
+      .catch(() => reportFailure(utterance))
       .finally(handleEnd);
   }
 

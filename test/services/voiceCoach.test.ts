@@ -92,3 +92,10 @@ test('reports speech that fails', async () => {
   await app.advanceSeconds(4);
   expect(app.services.notices.get()).toEqual([{ type: 'speechFailed' }]);
 });
+
+test('does not report an error that results from stopping the speech', async () => {
+  const app = await launchSpeakingApp('error');
+  app.services.workoutController.pauseWorkout();
+  await flushPromises();
+  expect(app.services.notices.get()).toEqual([]);
+});
