@@ -24,6 +24,8 @@ export async function startDevServer(extraArguments: string[] = []): Promise<Dev
     env: {
       ...process.env,
       CI: '1',
+      // Otherwise the server downloads the debugger's desktop shell.
+      EXPO_UNSTABLE_HEADLESS: '1',
       NODE_ENV: extraArguments.includes('--no-dev') ? 'production' : 'development',
     },
   });
