@@ -1,15 +1,4 @@
-/** The modulus and multiplier of the MINSTD linear congruential generator. */
-const RANDOM_MODULUS = 2 ** 31 - 1;
-const RANDOM_MULTIPLIER = 48_271;
-
-/** Returns a repeatable source of numbers between 0 and 1. `seed` is a positive integer. */
-export function createRandom(seed: number): () => number {
-  let state = (seed * RANDOM_MULTIPLIER) % RANDOM_MODULUS;
-  return () => {
-    state = (state * RANDOM_MULTIPLIER) % RANDOM_MODULUS;
-    return state / RANDOM_MODULUS;
-  };
-}
+import { createSeededRandom } from './seededRandom';
 
 export function getSineSample(frequencyHz: number, timeS: number): number {
   return Math.sin(2 * Math.PI * frequencyHz * timeS);
@@ -44,7 +33,7 @@ interface DrumOptions {
 export function synthesizeDrums(options: DrumOptions): Float32Array {
   const { durationS, sampleRate, getBpm } = options;
   const { firstBeatS = 0, beatsPerBar = 2, offBeatPhase = 1 / 2 } = options;
-  const getRandom = createRandom(1);
+  const getRandom = createSeededRandom(1);
   const renderHit = (decayS: number, getSample: (timeS: number) => number): Float32Array =>
     renderSignal(6 * decayS, sampleRate, (timeS) => getSample(timeS) * Math.exp(-timeS / decayS));
   const kick = renderHit(0.04, (timeS) => 0.5 * getSineSample(140 - 250 * timeS, timeS));

@@ -2,14 +2,13 @@ import type { Track } from '../domain/music';
 import type { Run } from '../domain/run';
 import type { SongBpm } from '../domain/songBpm';
 import { createSeededRandom } from './seededRandom';
+import { roundToDecimals } from '../domain/numbers';
 
 const MS_PER_DAY = 86_400_000;
 const WORDS =
   'after alone café cold corazón dancing déjà electric every fire forever golden größer heart highway light lonely midnight morning niño ocean paper river running shadow silver summer thunder tonight wild'.split(
     ' ',
   );
-
-const roundTo = (value: number, digitCount: number): number => Number(value.toFixed(digitCount));
 
 /** Generates subscription tracks with distinct titles of two to five words, some accented. */
 export function generateTracks(count: number): Track[] {
@@ -34,9 +33,9 @@ export function generateSongBpms(tracks: readonly Track[]): SongBpm[] {
     trackId: id,
     title,
     artist,
-    bpm: roundTo(70 + getRandom() * 120, 3),
+    bpm: roundToDecimals(70 + getRandom() * 120, 3),
     origin: 'analysis',
-    firstBeatS: roundTo(getRandom() / 2, 3),
+    firstBeatS: roundToDecimals(getRandom() / 2, 3),
     updatedAt: '2027-01-04T07:30:00.000Z',
   }));
 }
@@ -54,9 +53,9 @@ export function generateRuns(count: number, endMs: number): Run[] {
   return Array.from({ length: count }, (_, index) => {
     const progress = index / count;
     const ageDays = (count - index) * 2 - getRandom() * 1.9;
-    const distanceM = roundTo(4000 + getRandom() * 9000, 1);
-    const avgPaceSPerKm = roundTo(355 - progress * 30 + getRandom() * 20, 1);
-    const movingTimeS = roundTo((avgPaceSPerKm * distanceM) / 1000, 1);
+    const distanceM = roundToDecimals(4000 + getRandom() * 9000, 1);
+    const avgPaceSPerKm = roundToDecimals(355 - progress * 30 + getRandom() * 20, 1);
+    const movingTimeS = roundToDecimals((avgPaceSPerKm * distanceM) / 1000, 1);
     return {
       id: `11111111-1111-4111-8111-${String(index).padStart(12, '0')}`,
       startedAt: new Date(endMs - ageDays * MS_PER_DAY).toISOString(),
@@ -64,8 +63,8 @@ export function generateRuns(count: number, endMs: number): Run[] {
       movingTimeS,
       distanceM,
       avgPaceSPerKm,
-      avgCadenceSpm: roundTo(160 + progress * 10 + getRandom() * 4, 1),
-      cadenceInRangeRatio: roundTo(0.4 + progress * 0.4 + getRandom() * 0.15, 3),
+      avgCadenceSpm: roundToDecimals(160 + progress * 10 + getRandom() * 4, 1),
+      cadenceInRangeRatio: roundToDecimals(0.4 + progress * 0.4 + getRandom() * 0.15, 3),
       targetBpm: Math.round(165 + progress * 10),
       source: index % 3 === 0 ? 'watch' : 'gps',
     };

@@ -1,10 +1,12 @@
+import { getSineSample } from './audioSynthesis';
+
 const BASS_SEMITONES_BY_BEAT = [0, 0, 7, 5, 0, 0, 3, -2];
 
 export const BEATS_PER_LOOP = BASS_SEMITONES_BY_BEAT.length;
 
 /** A tone that starts at time 0 and decays by a factor of e every `decayS`. */
 function getToneSample(timeS: number, frequencyHz: number, decayS: number): number {
-  return timeS < 0 ? 0 : Math.sin(2 * Math.PI * frequencyHz * timeS) * Math.exp(-timeS / decayS);
+  return timeS < 0 ? 0 : getSineSample(frequencyHz, timeS) * Math.exp(-timeS / decayS);
 }
 
 interface LoopOptions {

@@ -1,5 +1,5 @@
 import { calculateRunTotals } from './progress';
-import type { Run } from './run';
+import { sortRunsNewestFirst, type Run } from './run';
 
 /** Cadence is "on beat" within this percentage of the target. */
 const ON_TARGET_TOLERANCE_PERCENT = 2;
@@ -20,12 +20,8 @@ export function getCadenceStatus(cadenceSpm: number, targetBpm: number): 'on' | 
 
 /** Averages the latest runs that have a cadence, weighted by moving time. */
 export function calculateRecentAverageCadence(runs: readonly Run[]): number | null {
-  const recentRuns = runs
-    .filter((run) => run.avgCadenceSpm !== null)
-    .map((run) => ({ run, startMs: Date.parse(run.startedAt) }))
-    .sort((first, second) => second.startMs - first.startMs)
-    .slice(0, RECENT_RUN_COUNT)
-    .map(({ run }) => run);
+  const runsWithCadence = runs.filter((run) => run.avgCadenceSpm !== null);
+  const recentRuns = sortRunsNewestFirst(runsWithCadence).slice(0, RECENT_RUN_COUNT);
   return calculateRunTotals(recentRuns).avgCadenceSpm;
 }
 

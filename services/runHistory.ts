@@ -13,7 +13,7 @@ export interface RunHistory {
 }
 
 export function createRunHistory(storage: AppStorage, notices: Notices): RunHistory {
-  /** The detail follows the run, so it can never use the last of the space that the run needs. */
+  /** The run is written first, because it matters more if there is space for only one of the two. */
   async function storeRun(run: Run, detail: RunDetail | null): Promise<boolean> {
     const isRunStored = await storage.runs.putRecords([run]);
     const isDetailStored = await storage.getRunDetailStore(run.id).update(() => detail);

@@ -11,6 +11,7 @@ import type { MusicLibrary } from './musicLibrary';
 import type { PlaybackController } from './playbackController';
 import type { SongBpmService } from './songBpmService';
 import type { NowPlaying } from './tempoController';
+import { roundToDecimals } from '../domain/numbers';
 
 interface AnalysisStatus {
   /** The track being analysed. Null when analysis is stopped or has nothing to do. */
@@ -85,8 +86,8 @@ export function createTempoAnalysis(dependencies: Dependencies): TempoAnalysis {
     if (typeof result === 'string') {
       return storage.analysisResults.putRecords([{ trackId: track.id, outcome: result }]);
     }
-    const bpm = Number(result.bpm.toFixed(3));
-    const firstBeatS = Number(result.firstBeatS.toFixed(3));
+    const bpm = roundToDecimals(result.bpm, 3);
+    const firstBeatS = roundToDecimals(result.firstBeatS, 3);
     return songBpmService.saveBpms('analysis', [{ track, bpm, firstBeatS }]);
   }
 

@@ -3,6 +3,7 @@ import type { ImportedTrack } from '../domain/importedTrack';
 import { runInTimeSlices } from '../domain/incrementalTask';
 import type { Playlist, Track } from '../domain/music';
 import { createObservable, subscribeToSelection, type Observable } from '../domain/observable';
+import { createOperationQueue } from '../domain/operationQueue';
 import {
   compareSearchEntries,
   createSearchIndex,
@@ -39,6 +40,7 @@ interface Dependencies {
 export function createTrackIndex({ adapters, permissions, storage }: Dependencies): TrackIndex {
   const { catalog, clock, fileStore } = adapters;
   const importedEntryCache = new WeakMap<ImportedTrack, SearchEntry<Track>>();
+  const enqueueOperation = createOperationQueue();
   let catalogContents: CatalogContents = { status: 'loading', entries: [], playlists: [] };
   let latestRefresh: Promise<void> | null = null;
   const contents = createObservable<LibraryContents>({ ...catalogContents, tracksById: new Map() });
@@ -78,14 +80,12 @@ export function createTrackIndex({ adapters, permissions, storage }: Dependencie
   }
 
   /** Refreshes run in sequence, so an earlier result never replaces a later one. */
-  async function refreshAfter(previousRefresh: Promise<void> | null): Promise<void> {
-    await (previousRefresh ?? storage.importedTracks.load());
-    catalogContents = await readCatalog();
-    publishContents();
-  }
-
   function refreshContents(): Promise<void> {
-    latestRefresh = refreshAfter(latestRefresh);
+    latestRefresh = enqueueOperation(async () => {
+      await storage.importedTracks.load();
+      catalogContents = await readCatalog();
+      publishContents();
+    });
     return latestRefresh;
   }
 

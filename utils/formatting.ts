@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { roundToDecimals } from '../domain/numbers';
 
 const UNKNOWN_PACE = '--:--';
 const UNKNOWN_VALUE = '--';
@@ -44,7 +45,7 @@ export function formatRate(rate: number, t: TFunction): string {
 }
 
 export function formatBpm(bpm: number, t: TFunction): string {
-  return t('units.bpmValue', { value: formatDecimal(Number(bpm.toFixed(1)), t) });
+  return t('units.bpmValue', { value: formatDecimal(roundToDecimals(bpm, 1), t) });
 }
 
 export function formatPercent(ratio: number | null, t: TFunction): string {

@@ -8,6 +8,7 @@ import { addTap, calculateTappedBpm } from '../../domain/tapTempo';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
+import { roundToDecimals } from '../../domain/numbers';
 
 interface TapTempoPadProps {
   trackId: string;
@@ -25,7 +26,7 @@ export function TapTempoPad({ trackId, onBpmChange }: TapTempoPadProps): ReactEl
     tapTimesMs.current = addTap(tapTimesMs.current, services.clock.getMonotonicMs());
     const audibleRate = nowPlaying && !nowPlaying.isRateIgnored ? nowPlaying.rate : 1;
     const bpm = calculateTappedBpm(tapTimesMs.current, audibleRate);
-    if (bpm !== null) onBpmChange(Number(bpm.toFixed(1)));
+    if (bpm !== null) onBpmChange(roundToDecimals(bpm, 1));
   }
 
   return (

@@ -14,6 +14,7 @@ import {
 import { AppText } from '../base/AppText';
 import { EmptyState } from '../base/EmptyState';
 import { ChartCard, type ChartPoint } from './ChartCard';
+import { roundToDecimals } from '../../domain/numbers';
 
 interface ProgressChartsProps {
   runs: readonly Run[];
@@ -56,7 +57,7 @@ export function ProgressCharts({ runs, range, nowMs }: ProgressChartsProps): Rea
         caption={t('units.kmValue', { value: formatDistanceKm(totals.distanceM, t) })}
         points={createPoints(({ distanceM }) => distanceM / 1000)}
         color="distanceSeries"
-        formatValue={(distanceKm) => formatDecimal(Number(distanceKm.toFixed(2)), t)}
+        formatValue={(distanceKm) => formatDecimal(roundToDecimals(distanceKm, 2), t)}
       />
       <ChartCard
         title={t('run.avgCadence')}

@@ -1,6 +1,6 @@
 import type { IncrementalTask } from '../incrementalTask';
 import { SAMPLES_PER_FRAME } from './frames';
-import { calculateSum } from './statistics';
+import { calculateSum } from '../numbers';
 
 /** Each octave halves the sample rate, until one sample per frame holds the bass below 86 Hz. */
 const OCTAVE_COUNT = Math.log2(SAMPLES_PER_FRAME);

@@ -1,6 +1,6 @@
 import type { IncrementalTask } from '../incrementalTask';
 import type { Onset } from './onsets';
-import { findMaxIndex } from './statistics';
+import { findMaxIndex } from '../numbers';
 
 /** The number of bins into which a phase histogram divides one beat. */
 const BIN_COUNT = 128;

@@ -1,6 +1,6 @@
 import type { IncrementalTask } from '../incrementalTask';
 import type { BandEnergies } from './bandEnergies';
-import { calculateSum } from './statistics';
+import { calculateSum } from '../numbers';
 
 /** Energy is compared between windows of this many frames (23 ms). */
 const WINDOW_FRAMES = 4;

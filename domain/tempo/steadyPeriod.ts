@@ -1,5 +1,5 @@
 import type { IncrementalTask } from '../incrementalTask';
-import { findMaxIndex, findMedian } from './statistics';
+import { findMaxIndex, findMedian } from '../numbers';
 import { CANDIDATE_PERIODS, CANDIDATE_SPACING } from './tempogram';
 
 /**

@@ -10,18 +10,15 @@ import {
   type Totals,
 } from './totals';
 import type { Workout } from './workout';
+import { roundToDecimals } from '../numbers';
 
 /** A shorter remainder would read "0.00 km", so it joins the last whole kilometre. */
 const MIN_LAST_SPLIT_M = 10;
 /** A shorter remainder has too few readings for an average, so it joins the last whole interval. */
 const MIN_LAST_POINT_S = 5;
 
-function roundTo(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
-}
-
 function roundNullable(value: number | null, decimalCount: number): number | null {
-  return value === null ? null : roundTo(value, decimalCount);
+  return value === null ? null : roundToDecimals(value, decimalCount);
 }
 
 /** Appends `totals` to `snapshots`, replacing a snapshot that is within `minRemainder` of it. */
@@ -47,11 +44,11 @@ function createSplits({ splitSnapshots, totals }: Recording): RunDetail['splits'
   const snapshots = appendFinalSnapshot(splitSnapshots, totals, 'distanceM', MIN_LAST_SPLIT_M);
   // Rounding before subtracting makes the splits add up to the run's rounded totals.
   const roundedSplits = calculateIncrements(
-    snapshots.map((snapshot) => createTotals((key) => roundTo(snapshot[key], 1))),
+    snapshots.map((snapshot) => createTotals((key) => roundToDecimals(snapshot[key], 1))),
   );
   return calculateIncrements(snapshots).map((split, index) => ({
-    distanceM: roundTo(roundedSplits[index].distanceM, 1),
-    movingTimeS: roundTo(roundedSplits[index].movingTimeS, 1),
+    distanceM: roundToDecimals(roundedSplits[index].distanceM, 1),
+    movingTimeS: roundToDecimals(roundedSplits[index].movingTimeS, 1),
     avgCadenceSpm: roundNullable(calculateAverageCadence(split), 1),
   }));
 }
@@ -74,13 +71,15 @@ function createRun({ id, startedAt, targetBpm, recording: { totals } }: Workout)
     id,
     startedAt,
     // Rounding to milliseconds first removes the floating-point error of summing many intervals.
-    durationS: Math.floor(roundTo(totals.elapsedS, 3)),
-    movingTimeS: roundTo(totals.movingTimeS, 1),
-    distanceM: roundTo(totals.distanceM, 1),
+    durationS: Math.floor(roundToDecimals(totals.elapsedS, 3)),
+    movingTimeS: roundToDecimals(totals.movingTimeS, 1),
+    distanceM: roundToDecimals(totals.distanceM, 1),
     avgPaceSPerKm: roundNullable(calculateAveragePace(totals), 1),
     avgCadenceSpm,
     cadenceInRangeRatio:
-      avgCadenceSpm === null ? null : roundTo(totals.cadenceInRangeTimeS / totals.cadenceTimeS, 3),
+      avgCadenceSpm === null
+        ? null
+        : roundToDecimals(totals.cadenceInRangeTimeS / totals.cadenceTimeS, 3),
     targetBpm: Math.round(calculateAverageTarget(totals) ?? targetBpm),
     source: totals.watchDistanceM > totals.distanceM / 2 ? 'watch' : 'gps',
   };

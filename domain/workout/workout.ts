@@ -1,3 +1,4 @@
+import { findMedian } from '../numbers';
 import { clampTargetBpm } from '../settings';
 import { getRunningCadence } from './gait';
 import { openRange, type PendingRange } from './pendingRanges';
@@ -94,15 +95,12 @@ export function getSourceStatus(workout: Workout): 'searching' | 'watch' | 'gps'
  * that time was spent running. The median ignores the transition into or out of a walk.
  */
 export function getMatchingTargetBpm(workout: Workout): number | null {
-  const sortedCadencesSpm = workout.recentCadencesSpm
-    .filter((cadenceSpm) => cadenceSpm !== null)
-    .sort((first, second) => first - second);
-  if (sortedCadencesSpm.length < MIN_MATCHING_DURATION_S) return null;
-  const medianSpm = sortedCadencesSpm[Math.floor(sortedCadencesSpm.length / 2)];
+  const cadencesSpm = workout.recentCadencesSpm.filter((cadenceSpm) => cadenceSpm !== null);
+  if (cadencesSpm.length < MIN_MATCHING_DURATION_S) return null;
 
   // Each pedometer cadence is already a long average, so their median would reflect older steps.
   const isPedometerRun = getWatchCadence(workout) === null && getRunningCadence(workout) !== null;
   const startT = workout.t - RECENT_CADENCE_WINDOW_S * 1000;
   const stepCadenceSpm = isPedometerRun ? calculateStepCadenceSince(workout.steps, startT) : null;
-  return clampTargetBpm(stepCadenceSpm ?? medianSpm);
+  return clampTargetBpm(stepCadenceSpm ?? findMedian(cadencesSpm));
 }

@@ -1,6 +1,7 @@
 import { createAppleMusicPlayer } from '../../../adapters/music/appleMusicPlayer';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { advanceClock } from '../../support/advanceClock';
+import { deferNextCall } from '../../support/deferNextCall';
 
 const TRACK = { id: 'i.1', durationS: 200, uri: null };
 const PLAYING_STATE = { status: 'playing', positionS: 1, entryIndex: 0 };
@@ -19,13 +20,6 @@ async function startTrack(firstState = {}) {
   await player.load(TRACK);
   await player.play();
   await reportState(firstState);
-}
-
-/** Makes the next call of `mock` wait, and returns the function that resolves it. */
-function deferNextCall(mock) {
-  let resolveCall;
-  mock.mockReturnValueOnce(new Promise((resolve) => (resolveCall = resolve)));
-  return resolveCall;
 }
 
 beforeEach(() => {

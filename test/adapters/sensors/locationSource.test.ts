@@ -6,7 +6,7 @@ import { createLocationSource } from '../../../adapters/sensors/locationSource';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { flushPromises } from '../../support/flushPromises';
 import { advanceClock } from '../../support/advanceClock';
-import { deferNextCall } from './deferNextCall';
+import { deferNextCall } from '../../support/deferNextCall';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({

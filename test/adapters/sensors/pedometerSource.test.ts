@@ -6,7 +6,7 @@ import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { createEmitter } from '../../../domain/emitter';
 import { loadStepCounterModule } from '../../../modules/step-counter/stepCounterModule';
 import { advanceClock } from '../../support/advanceClock';
-import { deferNextCall } from './deferNextCall';
+import { deferNextCall } from '../../support/deferNextCall';
 
 jest.mock('expo-sensors', () => ({ Pedometer: { getStepCountAsync: jest.fn() } }));
 jest.mock('../../../modules/step-counter/stepCounterModule');

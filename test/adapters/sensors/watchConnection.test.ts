@@ -5,7 +5,7 @@ import { createWatchClient } from '../../../adapters/sensors/watchClient';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { flushPromises } from '../../support/flushPromises';
 import { advanceClock } from '../../support/advanceClock';
-import { deferNextCall } from './deferNextCall';
+import { deferNextCall } from '../../support/deferNextCall';
 import { EXPECTED_SERVICE_UUID, mockAndroidPermissions, mockBluetooth } from './mockBluetooth';
 
 jest.mock('react-native-ble-plx', () => ({

@@ -1,6 +1,6 @@
 import { runToCompletion } from '../../../domain/incrementalTask';
 import { calculateBandEnergies } from '../../../domain/tempo/bandEnergies';
-import { calculateSum, findMaxIndex } from '../../../domain/tempo/statistics';
+import { calculateSum, findMaxIndex } from '../../../domain/numbers';
 import { synthesizeChord, synthesizeSilence } from './beatlessAudio';
 
 const calculateBands = (samples) => runToCompletion(calculateBandEnergies([samples])).bands;

@@ -1,5 +1,6 @@
-import { createRandom, getSineSample, mixSound, renderSignal } from '../../../dev/audioSynthesis';
+import { getSineSample, mixSound, renderSignal } from '../../../dev/audioSynthesis';
 import { ANALYSIS_SAMPLE_RATE } from '../../../domain/tempo/detectTempo';
+import { createSeededRandom } from '../../../dev/seededRandom';
 
 const renderAudio = (durationS, getSample) =>
   renderSignal(durationS, ANALYSIS_SAMPLE_RATE, getSample);
@@ -21,7 +22,7 @@ export function synthesizeSilence(durationS) {
 }
 
 export function synthesizeNoise(durationS, seed) {
-  const getRandom = createRandom(seed);
+  const getRandom = createSeededRandom(seed);
   return renderAudio(durationS, () => getRandom() - 0.5);
 }
 
@@ -33,7 +34,7 @@ export function synthesizeChord(durationS, frequenciesHz) {
 
 /** Pitched syllables at a speaking rate of about four a second, with pauses between phrases. */
 export function synthesizeSpeech(durationS, seed) {
-  const getRandom = createRandom(seed);
+  const getRandom = createSeededRandom(seed);
   const createSyllable = () => {
     const pitchHz = 100 + 60 * getRandom();
     const harmonicsHz = [1, 4, 12].map((harmonic) => harmonic * pitchHz);
@@ -45,7 +46,7 @@ export function synthesizeSpeech(durationS, seed) {
 
 /** Overlapping chords that swell and fade. */
 export function synthesizePads(durationS, seed) {
-  const getRandom = createRandom(seed);
+  const getRandom = createSeededRandom(seed);
   const createPad = () => {
     const rootHz = 110 * 2 ** (Math.floor(24 * getRandom()) / 12);
     return applyFade(synthesizeChord(6, [rootHz, 1.26 * rootHz, 1.498 * rootHz]));
@@ -55,7 +56,7 @@ export function synthesizePads(durationS, seed) {
 
 /** Clicks from a Poisson process, three a second on average. */
 export function synthesizeImpulses(durationS, seed) {
-  const getRandom = createRandom(seed);
+  const getRandom = createSeededRandom(seed);
   const createClick = () => synthesizeNoise(0.01, seed);
   return renderSequence(durationS, createClick, () => -Math.log(getRandom()) / 3);
 }

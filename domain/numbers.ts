@@ -18,3 +18,7 @@ export function findMaxIndex(values: ArrayLike<number>): number {
 export function findMedian(values: readonly number[]): number {
   return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
 }
+
+export function roundToDecimals(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount));
+}

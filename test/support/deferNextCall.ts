@@ -1,4 +1,4 @@
-import { flushPromises } from '../../support/flushPromises';
+import { flushPromises } from './flushPromises';
 
 /** Leaves the next call of `mockFunction` pending, and returns the function that resolves it. */
 export function deferNextCall(mockFunction) {
